@@ -1,0 +1,34 @@
+import { convertPathToPolygons, isPointInPolygon } from '../../utils/polygon';
+import { isZone } from './roomPaths';
+import { LIVING_ROOM } from './templates/livingRoom';
+
+export const ROOM_WIDTH = 360;
+export const ROOM_HEIGHT = 300;
+export const ROOM_ASPECT_RATIO = ROOM_WIDTH / ROOM_HEIGHT;
+
+/**
+ * A template is `{ id, name, focusX, shapes }`. `focusX` is the centre of its portrait crop, and
+ * `shapes` are in paint order, back to front. Coordinates are viewBox units. A shape has:
+ * - `d`: SVG path data, in the subset that `convertPathToPolygons` accepts.
+ * - `fill` (optional): a zone, or a material from roomPaths.js. Without it, only lines are drawn.
+ * - `line` (optional): a line style from roomPaths.js.
+ * - `over` (optional): the zone under an unfilled shape, which determines its line colour.
+ * - `outline` (optional): path data drawn over a zone shape while that zone is highlighted.
+ */
+export const ROOM_TEMPLATES = [LIVING_ROOM];
+
+/** Returns the template for `roomId`, or the living room when `roomId` is unknown. */
+export function findRoomTemplate(roomId) {
+  return ROOM_TEMPLATES.find((template) => template.id === roomId) ?? LIVING_ROOM;
+}
+
+function isPointInShape(point, shape) {
+  return convertPathToPolygons(shape.d).some((polygon) => isPointInPolygon(point, polygon));
+}
+
+/** Returns the zone visible at `point` (viewBox units), or null for any unpaintable surface. */
+export function findZoneAtPoint(roomId, point) {
+  const { shapes } = findRoomTemplate(roomId);
+  const frontShape = shapes.findLast((shape) => shape.fill && isPointInShape(point, shape));
+  return frontShape && isZone(frontShape.fill) ? frontShape.fill : null;
+}
