@@ -1,7 +1,9 @@
 const LOGO_COLORS = ['#34486B', '#4F8A8B', '#A9C7BF', '#E9DFCB', '#DDA93F', '#C47A5A', '#9C4A45'];
 
 function drawBlade(index, attributes) {
-  return `<rect x="86" y="8" width="28" height="112" rx="7" ${attributes}
+  // Only the top blade extends past the pivot, so no corner of another shows below it.
+  const height = index === LOGO_COLORS.length - 1 ? 112 : 104;
+  return `<rect x="86" y="8" width="28" height="${height}" rx="7" ${attributes}
     transform="rotate(${index * 20 - 60} 100 106)"/>`;
 }
 

@@ -6,6 +6,7 @@ const { chromium } = require('@playwright/test');
 
 const { findChromium } = require('../find-chromium');
 const { APP_IMAGES } = require('./app-images');
+const { SEED_IMAGES } = require('./seed-images');
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../app/assets');
 
@@ -35,6 +36,7 @@ async function renderArtwork() {
     });
     await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
     await renderImages(page, APP_IMAGES, path.join(ASSETS_DIRECTORY, 'images'));
+    await renderImages(page, SEED_IMAGES, path.join(__dirname, '../seed/images'));
   } finally {
     await browser.close();
   }
