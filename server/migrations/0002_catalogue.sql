@@ -74,16 +74,14 @@ CREATE TABLE formula_lines (
 CREATE INDEX formula_lines_product_index ON formula_lines (product_id);
 COMMENT ON TABLE formula_lines IS 'The rows of one shade and one product make one formula.';
 
-CREATE VIEW available_pack_sizes AS
-SELECT pack_sizes.id, product_id, volume_ml, base_price, tax_rate
-FROM pack_sizes
-JOIN products ON products.id = pack_sizes.product_id
-WHERE pack_sizes.active AND products.active;
-COMMENT ON VIEW available_pack_sizes IS 'Pack sizes that dealers can order.';
-
 CREATE VIEW tintable_products AS
 SELECT id
 FROM products
 WHERE tintable AND active
   AND EXISTS (SELECT FROM pack_sizes WHERE product_id = products.id AND pack_sizes.active);
 COMMENT ON VIEW tintable_products IS 'Products whose formulas dealers can order.';
+
+CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+  SELECT regexp_replace(lower(normalize(value, NFKD)), '[\s\u0300-\u036f\u2010-\u2015-]', '', 'g')
+$$;
+COMMENT ON FUNCTION normalize_search_text IS 'Removes case, accents, spaces and hyphens.';

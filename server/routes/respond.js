@@ -1,0 +1,5 @@
+function sendData(res, data = null, status = 200) {
+  res.status(status).json({ success: true, data });
+}
+
+module.exports = { sendData };

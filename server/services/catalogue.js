@@ -1,0 +1,93 @@
+const { createNotFoundError } = require('../utils/errors');
+
+const PREVIEW_HEX_COUNT = 27;
+
+const SHADE_COLUMNS = `
+  id, fan_deck_id AS "fanDeckId", code, name, upper(hex) AS hex,
+  EXISTS (
+    SELECT FROM formula_lines JOIN tintable_products ON tintable_products.id = product_id
+    WHERE shade_id = shades.id
+  ) AS "hasFormula"`;
+
+// Products without an active pack size drop out at the join.
+function buildProductsSql(condition) {
+  return `
+    SELECT products.id, products.name, category, image_url AS "imageUrl", tintable,
+      base_name AS "baseName", coverage_sq_m_per_litre::text AS "coverageSqMPerLitre",
+      json_agg(
+        json_build_object(
+          'id', pack_sizes.id, 'volumeMl', volume_ml,
+          'basePrice', base_price::text, 'taxRate', tax_rate::text
+        )
+        ORDER BY volume_ml
+      ) AS "packSizes"
+    FROM products JOIN pack_sizes ON pack_sizes.product_id = products.id
+    WHERE products.active AND pack_sizes.active AND ${condition}
+    GROUP BY products.id
+    ORDER BY products.name, base_name`;
+}
+
+const LIST_PRODUCTS_SQL = buildProductsSql('true');
+
+const GET_SHADE_SQL = `
+  SELECT ${SHADE_COLUMNS},
+    (SELECT name FROM fan_decks WHERE fan_decks.id = fan_deck_id) AS "fanDeckName",
+    (
+      SELECT coalesce(json_agg(product), '[]')
+      FROM (${buildProductsSql(
+        'tintable AND products.id IN (SELECT product_id FROM formula_lines WHERE shade_id = $1)',
+      )}) product
+    ) AS products
+  FROM shades WHERE id = $1`;
+
+const LIST_FAN_DECKS_SQL = `
+  SELECT id, name, sort_order AS "sortOrder", shade_count AS "shadeCount",
+    ARRAY(
+      SELECT hexes[1 + sample_index * shade_count / least(shade_count, $1)]
+      FROM generate_series(0, least(shade_count, $1) - 1) AS sample_index
+    ) AS "previewHexes"
+  FROM fan_decks, LATERAL (
+    SELECT count(*)::integer AS shade_count, array_agg(upper(hex) ORDER BY code) AS hexes
+    FROM shades WHERE fan_deck_id = fan_decks.id
+  ) deck_shades
+  ORDER BY sort_order, name`;
+
+// Numeric collation lists CO-9 before CO-10.
+const codeCollator = new Intl.Collator('en', { numeric: true });
+
+async function listFanDecks(pool) {
+  return (await pool.query(LIST_FAN_DECKS_SQL, [PREVIEW_HEX_COUNT])).rows;
+}
+
+async function listShades(pool, { fanDeckId, productId }) {
+  const { rows } = await pool.query(
+    `SELECT ${SHADE_COLUMNS} FROM shades
+     WHERE ($1::uuid IS NULL OR fan_deck_id = $1)
+       AND ($2::uuid IS NULL OR id IN (
+         SELECT shade_id FROM formula_lines JOIN tintable_products ON tintable_products.id = product_id
+         WHERE product_id = $2
+       ))
+     ORDER BY code`,
+    [fanDeckId, productId],
+  );
+  return rows.sort((first, second) => codeCollator.compare(first.code, second.code));
+}
+
+async function findShadesByIds(pool, shadeIds) {
+  const { rows } = await pool.query(`SELECT ${SHADE_COLUMNS} FROM shades WHERE id = ANY ($1)`, [
+    shadeIds,
+  ]);
+  return rows;
+}
+
+async function getShade(pool, shadeId) {
+  const { rows } = await pool.query({ name: 'get-shade', text: GET_SHADE_SQL, values: [shadeId] });
+  if (rows.length === 0) throw createNotFoundError('shade');
+  return rows[0];
+}
+
+async function listProducts(pool) {
+  return (await pool.query(LIST_PRODUCTS_SQL)).rows;
+}
+
+module.exports = { listFanDecks, listShades, findShadesByIds, getShade, listProducts };

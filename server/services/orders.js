@@ -1,0 +1,93 @@
+const { ApiError, createNotFoundError } = require('../utils/errors');
+const { buildPage, buildPageSql, getPageValues } = require('../utils/pagination');
+const { calculateLineTotal } = require('../utils/pricing');
+
+const PAGE_SQL = buildPageSql('created_at');
+const PREVIEW_HEX_COUNT = 3;
+
+const LIST_ORDERS_SQL = `
+  SELECT page.*, summary.*
+  FROM (
+    SELECT id, number, status, total, created_at AS "createdAt", ${PAGE_SQL.cursor}
+    FROM orders
+    WHERE ${PAGE_SQL.condition} AND account_id = $4
+      AND ($5::text IS NULL OR status = $5)
+      AND ($6::text IS NULL OR idempotency_key = $6)
+      AND ($7::text IS NULL OR strpos(
+        normalize_search_text(number || (
+          SELECT coalesce(string_agg(concat('|', product_name, '|', shade_name, '|', shade_code), ''), '')
+          FROM order_lines WHERE order_id = orders.id
+        )),
+        normalize_search_text($7)
+      ) > 0)
+    ${PAGE_SQL.orderAndLimit}
+  ) page, LATERAL (
+    SELECT count(*)::integer AS "lineCount",
+      json_agg(shade_hex ORDER BY position) FILTER (WHERE shade_hex IS NOT NULL) AS "shadeHexes"
+    FROM order_lines WHERE order_id = page.id
+  ) summary
+  ORDER BY "createdAt" DESC, id DESC`;
+
+const GET_ORDER_SQL = `
+  SELECT id, number, status, note, subtotal, tax, total, created_at AS "createdAt",
+    address_snapshot AS "addressSnapshot",
+    (
+      SELECT coalesce(json_agg(
+        json_build_object(
+          'id', id, 'packSizeId', pack_size_id, 'shadeId', shade_id, 'productName', product_name,
+          'baseName', base_name, 'imageUrl', image_url, 'volumeMl', volume_ml,
+          'shadeCode', shade_code, 'shadeName', shade_name, 'shadeHex', shade_hex,
+          'quantity', quantity, 'unitPrice', unit_price::text, 'taxRate', tax_rate::text,
+          'formulaSnapshot', formula_snapshot
+        )
+        ORDER BY position
+      ), '[]')
+      FROM order_lines WHERE order_id = orders.id
+    ) AS lines,
+    (
+      SELECT json_agg(json_build_object('status', status, 'at', at, 'note', note) ORDER BY at)
+      FROM order_events WHERE order_id = orders.id
+    ) AS events
+  FROM orders WHERE account_id = $1 AND id = $2`;
+
+async function listOrders(pool, accountId, { status, idempotencyKey, search, ...page }) {
+  const { rows } = await pool.query({
+    name: 'list-orders',
+    text: LIST_ORDERS_SQL,
+    values: [...getPageValues(page), accountId, status, idempotencyKey, search],
+  });
+  const summaries = rows.map((row) => ({
+    ...row,
+    shadeHexes: [...new Set(row.shadeHexes)].slice(0, PREVIEW_HEX_COUNT),
+  }));
+  return buildPage(summaries, page);
+}
+
+async function getOrder(database, accountId, orderId) {
+  const { rows } = await database.query({
+    name: 'get-order',
+    text: GET_ORDER_SQL,
+    values: [accountId, orderId],
+  });
+  if (rows.length === 0) throw createNotFoundError('order');
+  const [order] = rows;
+  return {
+    ...order,
+    lines: order.lines.map((line) => ({ ...line, lineTotal: calculateLineTotal(line) })),
+    events: order.events.map((event) => ({ ...event, at: new Date(event.at) })),
+  };
+}
+
+/** Cancelling a cancelled order succeeds, so a retry after a lost response is safe. */
+async function cancelOrder(pool, accountId, orderId) {
+  await pool.query(
+    `UPDATE orders SET status = 'Cancelled'
+     WHERE account_id = $1 AND id = $2 AND status = 'Submitted'`,
+    [accountId, orderId],
+  );
+  const order = await getOrder(pool, accountId, orderId);
+  if (order.status !== 'Cancelled') throw new ApiError('not_cancellable');
+  return order;
+}
+
+module.exports = { listOrders, getOrder, cancelOrder };
