@@ -12,16 +12,12 @@ const GIFTS = [
   { name: 'Cordless drill', points_cost: 4500, stock: 6, max_per_redemption: 1 },
 ];
 
-function getGiftId(name) {
-  return createId('gift', name);
-}
-
 function createGiftRows() {
   return GIFTS.map((gift) => ({
-    id: getGiftId(gift.name),
+    id: createId('gift', gift.name),
     image_url: getImageUrl(gift.name),
     ...gift,
   }));
 }
 
-module.exports = { createGiftRows, getGiftId };
+module.exports = { createGiftRows };
