@@ -1,14 +1,15 @@
-import { wcagContrast } from 'culori';
+import { formatHex, interpolate, wcagContrast } from 'culori';
 
 const DARK_LINE_HEX = '#2B2E35';
-const LIGHT_LINE_HEX = '#C4C7CD';
-const MIN_LINE_CONTRAST = 2;
+const WHITE_HEX = '#FFFFFF';
+const MIN_LINE_CONTRAST = 2.5;
+const LIGHT_LINE_WHITE_RATIO = 0.5;
 
 const UNPAINTED_ZONE_HEXES = { walls: '#F3F1EB', trim: '#FCFBF8', ceiling: '#FAF9F5' };
 
 // Materials are near-neutral so that they do not bias the perception of a shade.
 const MATERIAL_HEXES = {
-  white: '#FFFFFF',
+  white: WHITE_HEX,
   rug: '#FAF9F6',
   linen: '#EFEDE8',
   floor: '#ECE9E3',
@@ -39,9 +40,15 @@ function getSurfaceHex(surface, zoneHexes) {
     : MATERIAL_HEXES[surface];
 }
 
+function isDarkSurface(surfaceHex) {
+  return wcagContrast(surfaceHex, DARK_LINE_HEX) < MIN_LINE_CONTRAST;
+}
+
+/** A dark shade takes a lighter tint of itself, because pure white lines would dominate it. */
 function getLineHex(surfaceHex) {
-  const isDarkLineVisible = wcagContrast(surfaceHex, DARK_LINE_HEX) >= MIN_LINE_CONTRAST;
-  return isDarkLineVisible ? DARK_LINE_HEX : LIGHT_LINE_HEX;
+  return isDarkSurface(surfaceHex)
+    ? formatHex(interpolate([surfaceHex, WHITE_HEX])(LIGHT_LINE_WHITE_RATIO))
+    : DARK_LINE_HEX;
 }
 
 function buildShapePath({ d, fill, line = 'regular', over }, zoneHexes) {
@@ -59,8 +66,8 @@ function buildOutlinePath({ fill, outline }, zoneHexes) {
   return {
     d: outline,
     fill: 'none',
-    stroke: wcagContrast(getSurfaceHex(fill, zoneHexes), '#000000') > 4.58 ? '#000000' : '#FFFFFF',
-    strokeWidth: 1.3,
+    stroke: isDarkSurface(getSurfaceHex(fill, zoneHexes)) ? WHITE_HEX : DARK_LINE_HEX,
+    strokeWidth: 1.4,
     strokeDasharray: '3.5 4',
     testID: `outline-${fill}`,
   };

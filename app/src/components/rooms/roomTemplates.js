@@ -1,6 +1,11 @@
 import { convertPathToPolygons, isPointInPolygon } from '../../utils/polygon';
 import { isZone } from './roomPaths';
+import { BEDROOM } from './templates/bedroom';
+import { DINING_ROOM } from './templates/diningRoom';
+import { HOUSE_FRONT } from './templates/houseFront';
+import { KITCHEN } from './templates/kitchen';
 import { LIVING_ROOM } from './templates/livingRoom';
+import { STUDY } from './templates/study';
 
 export const ROOM_WIDTH = 360;
 export const ROOM_HEIGHT = 300;
@@ -15,7 +20,7 @@ export const ROOM_ASPECT_RATIO = ROOM_WIDTH / ROOM_HEIGHT;
  * - `over` (optional): the zone under an unfilled shape, which determines its line colour.
  * - `outline` (optional): path data drawn over a zone shape while that zone is highlighted.
  */
-export const ROOM_TEMPLATES = [LIVING_ROOM];
+export const ROOM_TEMPLATES = [LIVING_ROOM, BEDROOM, KITCHEN, DINING_ROOM, STUDY, HOUSE_FRONT];
 
 /** Returns the template for `roomId`, or the living room when `roomId` is unknown. */
 export function findRoomTemplate(roomId) {
