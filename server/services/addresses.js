@@ -1,8 +1,7 @@
 const { runTransaction } = require('../config/database');
-const { ApiError, createNotFoundError } = require('../utils/errors');
+const { assertBelowAddressLimit } = require('../utils/address-rules');
+const { createNotFoundError } = require('../utils/errors');
 const { lockAccount } = require('./account-lock');
-
-const MAX_ADDRESS_COUNT = 50;
 
 /** Lists the default address first, then the oldest. */
 async function listAddresses(database, accountId) {
@@ -34,8 +33,7 @@ async function applyDefaultChoice(client, accountId, address) {
 function createAddress(pool, accountId, address) {
   return runTransaction(pool, async (client) => {
     await lockAccount(client, accountId);
-    const addresses = await listAddresses(client, accountId);
-    if (addresses.length >= MAX_ADDRESS_COUNT) throw new ApiError('address_limit');
+    assertBelowAddressLimit(await listAddresses(client, accountId));
     const { rows } = await client.query(
       `INSERT INTO addresses (account_id, label, lines, city, postcode)
        VALUES ($1, $2, $3, $4, $5) RETURNING id`,

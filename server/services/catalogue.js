@@ -1,6 +1,5 @@
+const { samplePreviewHexes, sortShades } = require('../utils/catalogue-rules');
 const { createNotFoundError } = require('../utils/errors');
-
-const PREVIEW_HEX_COUNT = 27;
 
 const SHADE_COLUMNS = `
   id, fan_deck_id AS "fanDeckId", code, name, upper(hex) AS hex,
@@ -41,22 +40,19 @@ const GET_SHADE_SQL = `
   FROM shades WHERE id = $1`;
 
 const LIST_FAN_DECKS_SQL = `
-  SELECT id, name, sort_order AS "sortOrder", shade_count AS "shadeCount",
-    ARRAY(
-      SELECT hexes[1 + sample_index * shade_count / least(shade_count, $1)]
-      FROM generate_series(0, least(shade_count, $1) - 1) AS sample_index
-    ) AS "previewHexes"
-  FROM fan_decks, LATERAL (
-    SELECT count(*)::integer AS shade_count, array_agg(upper(hex) ORDER BY code) AS hexes
-    FROM shades WHERE fan_deck_id = fan_decks.id
-  ) deck_shades
-  ORDER BY sort_order, name`;
-
-// Numeric collation lists CO-9 before CO-10.
-const codeCollator = new Intl.Collator('en', { numeric: true });
+  SELECT id, name, sort_order AS "sortOrder",
+    to_json(ARRAY(
+      SELECT upper(hex) FROM shades WHERE fan_deck_id = fan_decks.id ORDER BY code
+    )) AS hexes
+  FROM fan_decks ORDER BY sort_order, name`;
 
 async function listFanDecks(pool) {
-  return (await pool.query(LIST_FAN_DECKS_SQL, [PREVIEW_HEX_COUNT])).rows;
+  const { rows } = await pool.query(LIST_FAN_DECKS_SQL);
+  return rows.map(({ hexes, ...fanDeck }) => ({
+    ...fanDeck,
+    shadeCount: hexes.length,
+    previewHexes: samplePreviewHexes(hexes),
+  }));
 }
 
 async function listShades(pool, { fanDeckId, productId }) {
@@ -70,7 +66,7 @@ async function listShades(pool, { fanDeckId, productId }) {
      ORDER BY code`,
     [fanDeckId, productId],
   );
-  return rows.sort((first, second) => codeCollator.compare(first.code, second.code));
+  return sortShades(rows);
 }
 
 async function findShadesByIds(pool, shadeIds) {

@@ -1,4 +1,4 @@
-const { ApiError } = require('../utils/errors');
+const { buildFormula } = require('../utils/catalogue-rules');
 const { priceFormula } = require('../utils/pricing');
 
 /** A JSON array of a formula's lines, largest amount first; null if it has none. */
@@ -42,13 +42,13 @@ const GET_FORMULA_SQL = `
     (
       SELECT json_agg(
         json_build_object(
-          'packSizeId', id, 'volumeMl', volume_ml,
+          'id', id, 'volumeMl', volume_ml,
           'basePrice', base_price::text, 'taxRate', tax_rate::text
         )
         ORDER BY volume_ml
       )
       FROM pack_sizes WHERE product_id = products.id AND pack_sizes.active
-    ) AS packs
+    ) AS "packSizes"
   FROM products WHERE id = $2 AND active AND tintable`;
 
 /** Returns items at their live price, in any order. An unknown pack size is left out. */
@@ -65,26 +65,13 @@ async function findPricedItems(database, items) {
   });
 }
 
-/** Returns the formula for one pack, and in `packPrices` the tinted price of every pack size. */
-async function getFormula(pool, { shadeId, productId, packSizeId }) {
+async function getFormula(pool, selection) {
   const { rows } = await pool.query({
     name: 'get-formula',
     text: GET_FORMULA_SQL,
-    values: [shadeId, productId],
+    values: [selection.shadeId, selection.productId],
   });
-  const { baseName, lines, packs } = rows[0] ?? {};
-  if (!lines || !packs) throw new ApiError('formula_not_available');
-
-  const pricedPacks = packs.map((pack) => ({ ...pack, ...priceFormula({ ...pack, lines }) }));
-  const selectedPack = pricedPacks.find((pack) => pack.packSizeId === packSizeId);
-  if (!selectedPack) throw new ApiError('formula_not_available');
-
-  const packPrices = pricedPacks.map((pack) => ({
-    packSizeId: pack.packSizeId,
-    volumeMl: pack.volumeMl,
-    unitPrice: pack.unitPrice,
-  }));
-  return { shadeId, productId, baseName, ...selectedPack, packPrices };
+  return buildFormula(selection, rows[0] ?? {});
 }
 
 module.exports = { ITEM_COLUMNS, ITEM_JOINS, findPricedItems, getFormula };
