@@ -14,6 +14,7 @@ const { createFormulaRouter } = require('./routes/formula');
 const { createHealthRouter } = require('./routes/health');
 const { createMeRouter } = require('./routes/me');
 const { createOrdersRouter } = require('./routes/orders');
+const { createPasswordResetRouter } = require('./routes/password-reset');
 const { createRewardsRouter } = require('./routes/rewards');
 const { createSavedFormulasRouter } = require('./routes/saved-formulas');
 const { createSavedSchemesRouter } = require('./routes/saved-schemes');
@@ -25,13 +26,15 @@ function createApp({ pool, config, logger }) {
   app.set('trust proxy', config.trustProxy);
 
   app.use(createRequestLogger({ logger }));
-  app.use(helmet());
+  // upgrade-insecure-requests would break the password page wherever PUBLIC_URL is plain http.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag'], maxAge: 3600 }));
   app.use(setCacheControl('no-store'));
   app.use(express.json({ limit: '100kb' }));
 
   app.use(createHealthRouter({ pool }));
   app.use('/auth', createAuthRouter({ pool, config }));
+  app.use('/auth', createPasswordResetRouter({ pool }));
 
   app.use(createAuthenticator({ pool, config }));
   app.use('/me', createMeRouter({ pool }));
