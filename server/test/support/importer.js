@@ -1,0 +1,68 @@
+const assert = require('node:assert/strict');
+const { randomUUID } = require('node:crypto');
+const { mkdtempSync, rmSync, writeFileSync } = require('node:fs');
+const { tmpdir } = require('node:os');
+const path = require('node:path');
+const { after, beforeEach } = require('node:test');
+const { ImportError } = require('../../importer/errors');
+const { importFile } = require('../../importer/import-file');
+const { formatImportError } = require('../../importer/report');
+const { setUpOperatorContext } = require('./operator');
+
+function getSamplePath(kindName) {
+  return path.join(__dirname, '..', '..', 'samples', `${kindName}.csv`);
+}
+
+/** Gives each test an empty catalogue, and functions that import into it as the operator. */
+function setUpImporter() {
+  const context = setUpOperatorContext();
+  const directory = mkdtempSync(path.join(tmpdir(), 'tintwell-import-'));
+  beforeEach(() =>
+    context.pool.query(
+      'DELETE FROM products; DELETE FROM shades; DELETE FROM fan_decks; DELETE FROM colorants',
+    ),
+  );
+  after(() => rmSync(directory, { recursive: true }));
+
+  /** `content` is an array of lines, a string or a Buffer. Returns the file's path. */
+  function writeCsv(content) {
+    const filePath = path.join(directory, `${randomUUID()}.csv`);
+    writeFileSync(filePath, Array.isArray(content) ? content.join('\n') : content);
+    return filePath;
+  }
+
+  function importPath(kindName, filePath, { onProgress, ...options } = {}) {
+    const { databaseUrl } = context.operator;
+    return importFile({ databaseUrl, kindName, filePath, options, onProgress });
+  }
+
+  function importCsv(kindName, content, options) {
+    return importPath(kindName, writeCsv(content), options);
+  }
+
+  async function importSamples(...kindNames) {
+    const summaries = [];
+    for (const kindName of kindNames)
+      summaries.push(await importPath(kindName, getSamplePath(kindName)));
+    return Object.assign({}, ...summaries.map((summary) => summary.counts));
+  }
+
+  /** Returns the text that the operator sees for a file that must be refused. */
+  async function getRefusal(kindName, content) {
+    const outcome = await importCsv(kindName, content).catch((error) => error);
+    assert.ok(
+      outcome instanceof ImportError,
+      `Expected an ImportError, received ${outcome.stack ?? 'a summary'}`,
+    );
+    return formatImportError(outcome);
+  }
+
+  /** Returns the query's rows as arrays. */
+  async function selectValues(text) {
+    return (await context.pool.query({ text, rowMode: 'array' })).rows;
+  }
+
+  return { context, writeCsv, importCsv, importSamples, getRefusal, selectValues };
+}
+
+module.exports = { getSamplePath, setUpImporter };
