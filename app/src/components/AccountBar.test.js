@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getCurrentRoute,
+  pressButton,
+  renderScreen,
+  restartApp,
+  server,
+  setOffline,
+  waitUntilStored,
+} from '../../test/appHarness';
+
+describe('AccountBar', () => {
+  test("groups the points balance in the company's locale", async () => {
+    server.data.accounts[0].pointsBalance = 124800;
+
+    await renderScreen('Formulate');
+
+    expect(screen.getByText('1,24,800')).toBeOnTheScreen();
+  });
+
+  test('opens Rewards from the points balance', async () => {
+    await renderScreen('Formulate');
+
+    await pressButton(/open Rewards/);
+
+    expect(getCurrentRoute().name).toBe('Rewards');
+  });
+
+  test('shows the stored account after a cold start in airplane mode', async () => {
+    await renderScreen('Formulate');
+    await waitUntilStored('Lakeview Paints');
+    await setOffline(true);
+
+    await restartApp();
+
+    expect(screen.getByText('Lakeview Paints')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/**
+ * A whole number with minus and plus buttons. A typed number applies on each keystroke, because
+ * iOS's number pad has no return key. With `onExceedMax`, plus stays enabled at `max` so that the
+ * caller can explain the limit.
+ */
+export default function Stepper({
+  label,
+  value,
+  min = 1,
+  max,
+  isDisabled = false,
+  onChange,
+  onExceedMax,
+}) {
+  const [typedText, setTypedText] = useState(null);
+
+  function applyValue(nextValue) {
+    setTypedText(null);
+    if (nextValue > max) onExceedMax?.();
+    const limitedValue = Math.min(nextValue, max);
+    if (limitedValue !== value) onChange(limitedValue);
+  }
+
+  function handleChangeText(text) {
+    const digits = text.trim();
+    if (!/^\d*$/.test(digits)) return;
+    // An empty field or a zero is usually on the way to another number.
+    if (Number(digits) === 0) setTypedText(digits);
+    else applyValue(Number(digits));
+  }
+
+  function handleBlur() {
+    if (typedText && min === 0) applyValue(0);
+    else setTypedText(null);
+  }
+
+  function renderButton({ icon, action, step, isAtLimit }) {
+    const isButtonDisabled = isDisabled || isAtLimit;
+    return (
+      <Touchable
+        label={`${action} ${label}`}
+        isDisabled={isButtonDisabled}
+        onPress={() => applyValue(value + step)}
+        hitSlop={spacing.xs}
+        style={styles.button}
+      >
+        <Icon name={icon} color={isButtonDisabled ? 'borderStrong' : 'primary'} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View hitSlop={spacing.xs} style={[styles.stepper, isDisabled && styles.disabled]}>
+      {renderButton({ icon: 'remove', action: 'Decrease', step: -1, isAtLimit: value <= min })}
+      <TextInput
+        aria-label={label}
+        value={typedText ?? String(value)}
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
+        readOnly={isDisabled}
+        inputMode="numeric"
+        selectTextOnFocus
+        maxFontSizeMultiplier={1.25}
+        style={styles.input}
+      />
+      {renderButton({
+        icon: 'add',
+        action: 'Increase',
+        step: 1,
+        isAtLimit: value >= max && !onExceedMax,
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.primarySoft },
+  disabled: { backgroundColor: colors.surfaceMuted },
+  button: {
+    width: sizes.compactControl,
+    height: sizes.compactControl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  input: {
+    width: sizes.compactControl,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: fonts.semibold,
+    fontSize: 15,
+    color: colors.text,
+  },
+});

@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { retailer: 'Retailer', dealer: 'Dealer', distributor: 'Distributor' };

@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { SCREENSHOT_DIRECTORY } = require('./paths');
+
+/** Saves the viewport as screenshots/<width>/<name>.png, once its images have loaded. */
+async function captureScreen(page, name) {
+  await page.evaluate(async () => {
+    const visibleImages = [...document.images].filter((image) => image.checkVisibility());
+    visibleImages.forEach((image) => (image.loading = 'eager'));
+    await Promise.allSettled(visibleImages.map((image) => image.decode()));
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  });
+  const filePath = path.join(
+    SCREENSHOT_DIRECTORY,
+    String(page.viewportSize().width),
+    `${name}.png`,
+  );
+  await page.screenshot({ path: filePath, animations: 'disabled' });
+}
+
+module.exports = { captureScreen };
