@@ -32,6 +32,8 @@ const test = baseTest.extend({
   baseURL: ({ backend }, provide) => provide(backend.url),
 
   async page({ page }, provide) {
+    // A development build connects to Metro, which is not running.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
     const messages = [];
     page.on('pageerror', (error) => messages.push(error.stack));
     page.on('console', (message) => {
