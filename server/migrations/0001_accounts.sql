@@ -10,16 +10,28 @@ CREATE TABLE company_settings (
   locale text NOT NULL DEFAULT 'en-IN'
     CONSTRAINT locale_must_be_language_hyphen_region CHECK (locale ~ '^[a-z]{2,3}-[A-Z]{2}$'),
   time_zone text NOT NULL DEFAULT 'Asia/Kolkata'
+    -- PostgreSQL also accepts abbreviations, and reads IST as Israel Standard Time.
+    CONSTRAINT time_zone_must_be_area_slash_city CHECK (time_zone ~ '^(UTC|[A-Za-z]+/\S+)$')
     CONSTRAINT time_zone_must_be_known
     CHECK (timestamptz 'epoch' AT TIME ZONE time_zone IS NOT NULL),
   points_earn_rate numeric(12, 6) NOT NULL DEFAULT 0
     CONSTRAINT points_earn_rate_must_not_be_negative CHECK (points_earn_rate >= 0)
+    -- PostgreSQL sorts NaN above every number, so NaN passes a lower bound.
+    CONSTRAINT points_earn_rate_must_be_a_number CHECK (points_earn_rate <> 'NaN')
 );
 INSERT INTO company_settings DEFAULT VALUES;
 COMMENT ON TABLE company_settings IS 'The company''s settings. It has exactly one row: update it.';
 COMMENT ON COLUMN company_settings.time_zone IS 'IANA name. It decides the date in order numbers.';
 COMMENT ON COLUMN company_settings.points_earn_rate IS
   'A delivered order earns floor(subtotal * rate) points: 0.01 is one point per 100 of subtotal.';
+
+CREATE FUNCTION refuse_company_settings_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE check_violation USING MESSAGE = 'company_settings must have one row: update it instead';
+END $$;
+
+CREATE TRIGGER refuse_company_settings_deletion BEFORE DELETE ON company_settings
+FOR EACH ROW EXECUTE FUNCTION refuse_company_settings_deletion();
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -22,7 +22,8 @@ CREATE TABLE colorants (
   code text NOT NULL CONSTRAINT colorant_code_must_be_unique UNIQUE,
   name text NOT NULL,
   price_per_ml numeric(10, 4) NOT NULL
-    CONSTRAINT price_per_ml_must_not_be_negative CHECK (price_per_ml >= 0),
+    CONSTRAINT price_per_ml_must_not_be_negative CHECK (price_per_ml >= 0)
+    CONSTRAINT price_per_ml_must_be_a_number CHECK (price_per_ml <> 'NaN'),
   hex text CONSTRAINT colorant_hex_must_be_hash_rrggbb CHECK (hex ~ '^#[0-9A-Fa-f]{6}$')
 );
 COMMENT ON TABLE colorants IS 'Colorants of the tinting machine, priced before tax.';
@@ -38,6 +39,7 @@ CREATE TABLE products (
   active boolean NOT NULL DEFAULT true,
   coverage_sq_m_per_litre numeric(8, 2)
     CONSTRAINT coverage_must_be_positive CHECK (coverage_sq_m_per_litre > 0)
+    CONSTRAINT coverage_must_be_a_number CHECK (coverage_sq_m_per_litre <> 'NaN')
 );
 CREATE UNIQUE INDEX product_name_and_base_must_be_unique ON products (name, coalesce(base_name, ''));
 COMMENT ON TABLE products IS 'Products. A range with several bases has one row per base.';
@@ -51,7 +53,8 @@ CREATE TABLE pack_sizes (
   product_id uuid NOT NULL REFERENCES products ON DELETE CASCADE,
   volume_ml integer NOT NULL CONSTRAINT volume_ml_must_be_positive CHECK (volume_ml > 0),
   base_price numeric(12, 2) NOT NULL
-    CONSTRAINT base_price_must_not_be_negative CHECK (base_price >= 0),
+    CONSTRAINT base_price_must_not_be_negative CHECK (base_price >= 0)
+    CONSTRAINT base_price_must_be_a_number CHECK (base_price <> 'NaN'),
   tax_rate numeric(10, 4) NOT NULL
     CONSTRAINT tax_rate_must_be_a_fraction_below_1 CHECK (tax_rate >= 0 AND tax_rate < 1),
   active boolean NOT NULL DEFAULT true,
@@ -68,7 +71,8 @@ CREATE TABLE formula_lines (
   -- No cascade: a formula without one of its colorants would mix a different colour.
   colorant_id uuid NOT NULL CONSTRAINT colorant_in_a_formula_must_exist REFERENCES colorants,
   ml_per_litre numeric(8, 4) NOT NULL
-    CONSTRAINT ml_per_litre_must_be_positive CHECK (ml_per_litre > 0),
+    CONSTRAINT ml_per_litre_must_be_positive CHECK (ml_per_litre > 0)
+    CONSTRAINT ml_per_litre_must_be_a_number CHECK (ml_per_litre <> 'NaN'),
   CONSTRAINT colorant_must_be_unique_in_formula UNIQUE (shade_id, product_id, colorant_id)
 );
 CREATE INDEX formula_lines_product_index ON formula_lines (product_id);

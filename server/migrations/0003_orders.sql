@@ -7,8 +7,10 @@ CREATE TABLE cart_items (
   shade_id uuid REFERENCES shades ON DELETE CASCADE,
   quantity integer NOT NULL CONSTRAINT quantity_must_be_1_to_999 CHECK (quantity BETWEEN 1 AND 999),
   unit_price numeric(20, 2) NOT NULL
-    CONSTRAINT unit_price_must_not_be_negative CHECK (unit_price >= 0),
-  tax_rate numeric(10, 4),
+    CONSTRAINT unit_price_must_not_be_negative CHECK (unit_price >= 0)
+    CONSTRAINT unit_price_must_be_a_number CHECK (unit_price <> 'NaN'),
+  tax_rate numeric(10, 4)
+    CONSTRAINT tax_rate_must_be_a_fraction_below_1 CHECK (tax_rate >= 0 AND tax_rate < 1),
   position integer NOT NULL DEFAULT 0,
   CONSTRAINT cart_line_must_be_unique UNIQUE NULLS NOT DISTINCT (account_id, pack_size_id, shade_id)
 );
@@ -46,6 +48,8 @@ CREATE TABLE orders (
   idempotency_key text,
   request_hash text,
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+  CONSTRAINT order_amounts_must_not_be_negative CHECK (least(subtotal, tax, total) >= 0),
+  CONSTRAINT order_amounts_must_be_numbers CHECK (subtotal + tax + total <> 'NaN'),
   CONSTRAINT order_idempotency_key_must_be_unique UNIQUE (account_id, idempotency_key)
 );
 CREATE INDEX orders_account_index ON orders (account_id, created_at, id);
@@ -70,9 +74,12 @@ CREATE TABLE order_lines (
   shade_code text,
   shade_name text,
   shade_hex text,
-  quantity integer NOT NULL,
-  unit_price numeric(20, 2) NOT NULL,
-  tax_rate numeric(10, 4) NOT NULL DEFAULT 0,
+  quantity integer NOT NULL CONSTRAINT quantity_must_be_positive CHECK (quantity > 0),
+  unit_price numeric(20, 2) NOT NULL
+    CONSTRAINT unit_price_must_not_be_negative CHECK (unit_price >= 0)
+    CONSTRAINT unit_price_must_be_a_number CHECK (unit_price <> 'NaN'),
+  tax_rate numeric(10, 4) NOT NULL DEFAULT 0
+    CONSTRAINT tax_rate_must_be_a_fraction_below_1 CHECK (tax_rate >= 0 AND tax_rate < 1),
   formula_snapshot jsonb,
   pack_size_id uuid,
   shade_id uuid
@@ -87,7 +94,9 @@ COMMENT ON COLUMN order_lines.shade_id IS 'For "Order again". The shade may be d
 CREATE TABLE order_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   order_id uuid NOT NULL REFERENCES orders ON DELETE CASCADE,
-  status text NOT NULL,
+  status text NOT NULL
+    CONSTRAINT order_status_must_be_known
+    CHECK (status IN ('Submitted', 'Confirmed', 'Dispatched', 'Delivered', 'Cancelled')),
   at timestamptz NOT NULL DEFAULT clock_timestamp(),
   note text CONSTRAINT status_note_must_be_at_most_500_characters CHECK (length(note) <= 500)
 );
@@ -109,11 +118,15 @@ BEGIN
     INSERT INTO order_number_offsets VALUES (local_date, nextval('order_number_sequence'))
     ON CONFLICT DO NOTHING;
   END IF;
-  SELECT nextval('order_number_sequence') - start_value INTO counter
-  FROM order_number_offsets WHERE order_date = local_date;
-  NEW.number := format(
-    'ORD-%s-%s', to_char(local_date, 'YYYYMMDD'), lpad(counter, greatest(4, length(counter)), '0')
-  );
+  LOOP
+    SELECT nextval('order_number_sequence') - start_value INTO STRICT counter
+    FROM order_number_offsets WHERE order_date = local_date;
+    NEW.number := format(
+      'ORD-%s-%s', to_char(local_date, 'YYYYMMDD'), lpad(counter, greatest(4, length(counter)), '0')
+    );
+    -- An order that was inserted with its own number may have taken this one.
+    EXIT WHEN NOT EXISTS (SELECT FROM orders WHERE number = NEW.number);
+  END LOOP;
   RETURN NEW;
 END $$;
 

@@ -8,7 +8,7 @@ CREATE TABLE announcements (
   title text NOT NULL,
   body text NOT NULL,
   image_url text,
-  published_at timestamptz,
+  published_at timestamptz CONSTRAINT published_at_must_be_finite CHECK (isfinite(published_at)),
   pushed_at timestamptz
 );
 CREATE INDEX announcements_published_index ON announcements (published_at, id);

@@ -15,7 +15,7 @@ CREATE TABLE redemptions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   account_id uuid NOT NULL CONSTRAINT account_with_redemptions_must_exist REFERENCES accounts,
   gift_id uuid REFERENCES gifts ON DELETE SET NULL,
-  gift_name text,
+  gift_name text CONSTRAINT redeemed_gift_must_exist CHECK (gift_name IS NOT NULL),
   gift_image_url text,
   quantity integer NOT NULL CONSTRAINT quantity_must_be_positive CHECK (quantity > 0),
   points_spent integer NOT NULL CONSTRAINT points_spent_must_be_positive CHECK (points_spent > 0),
@@ -115,7 +115,7 @@ EXECUTE FUNCTION credit_order_points();
 
 CREATE FUNCTION copy_gift_details() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  SELECT name, image_url INTO STRICT NEW.gift_name, NEW.gift_image_url
+  SELECT name, image_url INTO NEW.gift_name, NEW.gift_image_url
   FROM gifts WHERE id = NEW.gift_id;
   RETURN NEW;
 END $$;

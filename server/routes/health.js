@@ -1,4 +1,5 @@
 const { Router } = require('express');
+const { ApiError } = require('../utils/errors');
 
 function createHealthRouter({ pool }) {
   const router = Router();
@@ -6,7 +7,9 @@ function createHealthRouter({ pool }) {
   router.get('/health', (req, res) => res.sendStatus(204));
 
   router.get('/ready', async (req, res) => {
-    await pool.query('SELECT 1');
+    await pool.query('SELECT 1').catch((cause) => {
+      throw new ApiError('service_unavailable', { cause });
+    });
     res.sendStatus(204);
   });
 

@@ -3,14 +3,17 @@ const { assertBelowAddressLimit } = require('../utils/address-rules');
 const { createNotFoundError } = require('../utils/errors');
 const { lockAccount } = require('./account-lock');
 
-/** Lists the default address first, then the oldest. */
+/**
+ * Lists the default address first, then the oldest. If an edit in the database console left the
+ * account without a default, the oldest address is the default.
+ */
 async function listAddresses(database, accountId) {
   const { rows } = await database.query(
-    `SELECT id, label, lines, city, postcode, is_default AS "isDefault"
+    `SELECT id, label, lines, city, postcode
      FROM addresses WHERE account_id = $1 ORDER BY is_default DESC, created_at, id`,
     [accountId],
   );
-  return rows;
+  return rows.map((address, index) => ({ ...address, isDefault: index === 0 }));
 }
 
 /** Leaves exactly one default: `preferredId` if given, else the current default, else the oldest. */

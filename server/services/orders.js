@@ -45,17 +45,17 @@ const GET_ORDER_SQL = `
       FROM order_lines WHERE order_id = orders.id
     ) AS lines,
     (
-      SELECT json_agg(json_build_object('status', status, 'at', at, 'note', note) ORDER BY at)
+      SELECT coalesce(json_agg(
+        json_build_object('status', status, 'at', at, 'note', note) ORDER BY at
+      ), '[]')
       FROM order_events WHERE order_id = orders.id
     ) AS events
   FROM orders WHERE account_id = $1 AND id = $2`;
 
 async function listOrders(pool, accountId, { status, idempotencyKey, search, ...page }) {
-  const { rows } = await pool.query({
-    name: 'list-orders',
-    text: LIST_ORDERS_SQL,
-    values: [...getPageValues(page), accountId, status, idempotencyKey, search],
-  });
+  const values = [...getPageValues(page), accountId, status, idempotencyKey, search];
+  // Not a named statement: its generic plan could not use the indexes of the optional filters.
+  const { rows } = await pool.query(LIST_ORDERS_SQL, values);
   const summaries = rows.map((row) => ({
     ...row,
     shadeHexes: [...new Set(row.shadeHexes)].slice(0, PREVIEW_HEX_COUNT),

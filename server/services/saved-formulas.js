@@ -36,18 +36,17 @@ async function listSavedFormulas(pool, accountId, { search, ...page }) {
   return buildPage(savedFormulas, page);
 }
 
-/** Saving the same recipe under the same label again returns the existing row. */
+/** Saving the same recipe under the same label again returns the existing row, with today's names. */
 async function saveFormula(database, accountId, { shadeId, productId, packSizeId, label }) {
   const [item] = await findPricedItems(database, [{ packSizeId, shadeId }]);
   if (!item?.isAvailable || item.productId !== productId) {
     throw new ApiError('formula_not_available');
   }
-  // DO NOTHING would return no row on a conflict.
   const { rows } = await database.query(
     `INSERT INTO saved_formulas (account_id, shade_id, product_id, pack_size_id, label, recipe_snapshot)
      VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (account_id, shade_id, pack_size_id, coalesce(label, ''), md5(recipe_snapshot ->> 'lines'))
-     DO UPDATE SET label = excluded.label
+     DO UPDATE SET recipe_snapshot = excluded.recipe_snapshot
      RETURNING ${COLUMNS}`,
     [accountId, shadeId, productId, packSizeId, label, buildRecipe(item)],
   );

@@ -24,9 +24,9 @@ const ERROR_DEFINITIONS = {
 };
 
 class ApiError extends Error {
-  constructor(code, { message, data, errors } = {}) {
+  constructor(code, { message, data, errors, cause } = {}) {
     const [status, defaultMessage] = ERROR_DEFINITIONS[code];
-    super(message ?? defaultMessage);
+    super(message ?? defaultMessage, { cause });
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
