@@ -53,6 +53,11 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Error' }
+        '403':
+          description: '`not_activated`, only with the right password.'
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Error' }
         '429':
           description: '`rate_limited`'
           content:
@@ -142,6 +147,7 @@ paths:
           content:
             text/html:
               schema: { type: string }
+        '503': { $ref: '#/components/responses/UnavailablePage' }
         default: { $ref: '#/components/responses/CommonError' }
     post:
       operationId: resetPassword
@@ -168,6 +174,7 @@ paths:
           content:
             text/html:
               schema: { type: string }
+        '503': { $ref: '#/components/responses/UnavailablePage' }
         default: { $ref: '#/components/responses/CommonError' }
   /me:
     get:
@@ -575,6 +582,7 @@ paths:
     post:
       operationId: cancelOrder
       summary: Cancel a Submitted order
+      description: An order that is already Cancelled is returned unchanged, so a retry is safe.
       parameters:
         - { $ref: '#/components/parameters/Id' }
       responses:
@@ -998,6 +1006,11 @@ components:
             properties:
               success: { const: true }
               data: { type: 'null' }
+    UnavailablePage:
+      description: A page that asks the user to try again, while the database is unavailable.
+      content:
+        text/html:
+          schema: { type: string }
     NotModified: { description: The ETag in If-None-Match is current. }
     NotFound:
       description: "`not_found`, also for another account's row."
