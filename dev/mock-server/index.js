@@ -1,9 +1,9 @@
 const { once } = require('node:events');
-const path = require('node:path');
 const cors = require('cors');
 const express = require('express');
 
 const { ApiError } = require('../../server/utils/errors');
+const { createDevRouter } = require('../dev-routes');
 const { createFaultInjector } = require('./faults');
 const { createMockData } = require('./fixtures');
 const { accountRouter } = require('./routes/account');
@@ -34,7 +34,7 @@ function sendApiError(error, req, res, next) {
 function createMockApp({ getData, faultInjector, requests }) {
   const app = express();
   app.use(cors({ exposedHeaders: ['ETag'] }), express.json());
-  app.use('/dev/images', express.static(path.join(__dirname, '../seed/images')));
+  app.use('/dev', createDevRouter({ sentPushes: [] }));
   app.put('/dev/faults', faultInjector.updateSwitches);
 
   app.use(createRequestRecorder(requests), faultInjector.injectFaults);
