@@ -1,3 +1,4 @@
+const assert = require('node:assert/strict');
 const supertest = require('supertest');
 const { assertMatchesOpenApi } = require('./openapi');
 
@@ -11,7 +12,15 @@ function createApiClient(target, accessToken) {
     return response;
   }
 
+  /** Returns the `data` of a GET that must succeed. */
+  async function getData(url) {
+    const response = await sendRequest('get', url);
+    assert.equal(response.status, 200, response.text);
+    return response.body.data;
+  }
+
   return {
+    getData,
     get: (url, headers) => sendRequest('get', url, undefined, headers),
     post: (url, body, headers) => sendRequest('post', url, body, headers),
     put: (url, body, headers) => sendRequest('put', url, body, headers),
