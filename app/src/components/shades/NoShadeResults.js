@@ -1,0 +1,21 @@
+import EmptyState from '../EmptyState';
+
+function getAdvice({ searchText, hasFamilyFilter }) {
+  if (searchText.trim().startsWith('#')) return 'A hex value has six characters, like #A9C7BF.';
+  if (hasFamilyFilter) return 'It may be in another colour family.';
+  return 'Check the code or name, or type a hex value like #A9C7BF for the nearest shades.';
+}
+
+/** The empty result of a search. `onFamilyClear` is given while a colour family is selected. */
+export default function NoShadeResults({ searchText, onSearchClear, onFamilyClear }) {
+  const hasFamilyFilter = Boolean(onFamilyClear);
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="No shades found"
+      message={getAdvice({ searchText, hasFamilyFilter })}
+      actionTitle={hasFamilyFilter ? 'Search all colours' : 'Start again'}
+      onAction={onFamilyClear ?? onSearchClear}
+    />
+  );
+}

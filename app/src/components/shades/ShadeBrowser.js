@@ -1,0 +1,59 @@
+import { useMemo, useState } from 'react';
+import { useShadeSearch } from '../../hooks/useShadeSearch';
+import { filterByColorFamily } from '../../utils/colorFamilies';
+import QueryContent from '../QueryContent';
+import ScrollContent from '../ScrollContent';
+import SearchField from '../SearchField';
+import Toolbar from '../Toolbar';
+import ColorFamilyChips from './ColorFamilyChips';
+import NoShadeResults from './NoShadeResults';
+import ShadeGrid from './ShadeGrid';
+import ShadeGridSkeleton from './ShadeGridSkeleton';
+
+/**
+ * A search field, colour-family chips and a grid over a query's shades, with every state. `empty`
+ * replaces them when the query has no shades.
+ */
+export default function ShadeBrowser({ query, empty, selectedShadeId, onShadePress }) {
+  const [searchText, setSearchText] = useState('');
+  const [family, setFamily] = useState(null);
+  const shades = query.data;
+  const familyShades = useMemo(
+    () => shades && filterByColorFamily(shades, family),
+    [shades, family],
+  );
+  const results = useShadeSearch(familyShades, searchText);
+
+  if (shades?.length === 0) return <ScrollContent refetch={query.refetch}>{empty}</ScrollContent>;
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          placeholder="Code, name or hex"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        {shades && <ColorFamilyChips shades={shades} value={family} onChange={setFamily} />}
+      </Toolbar>
+      <QueryContent query={query} subject="the shades" skeleton={<ShadeGridSkeleton />}>
+        {() => (
+          <ShadeGrid
+            shades={results}
+            searchText={searchText}
+            family={family}
+            selectedShadeId={selectedShadeId}
+            onShadePress={onShadePress}
+            refetch={query.refetch}
+            empty={
+              <NoShadeResults
+                searchText={searchText}
+                onSearchClear={() => setSearchText('')}
+                onFamilyClear={family && (() => setFamily(null))}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { parseHexSearch } from '../../utils/shadeSearch';
+import List from '../List';
+import HexSearchHeader from './HexSearchHeader';
+import ShadeTile from './ShadeTile';
+
+const TILE_GAP = 10;
+const MIN_THREE_COLUMN_WIDTH = 300;
+
+/**
+ * A virtualized grid of shades: the results for `searchText` in the colour `family`, if given.
+ * Other props go to List.
+ */
+export default function ShadeGrid({
+  shades,
+  searchText = '',
+  family,
+  selectedShadeId,
+  onShadePress,
+  ...listProps
+}) {
+  const listRef = useRef(null);
+  const { width, fontScale } = useWindowDimensions();
+  const hex = parseHexSearch(searchText);
+  const renderShade = useCallback(
+    (shade) => (
+      <ShadeTile shade={shade} isSelected={shade.id === selectedShadeId} onPress={onShadePress} />
+    ),
+    [selectedShadeId, onShadePress],
+  );
+
+  // The best match is first, and a list keeps its scroll offset when its items change.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText, family]);
+
+  return (
+    <List
+      ref={listRef}
+      items={shades}
+      renderItem={renderShade}
+      columnCount={width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3}
+      gap={TILE_GAP}
+      header={hex && <HexSearchHeader hex={hex} />}
+      {...listProps}
+    />
+  );
+}
