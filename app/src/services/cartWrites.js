@@ -1,0 +1,107 @@
+import {
+  clearOrderedDraft,
+  clearSentEdits,
+  selectCartEdits,
+  setSyncFailed,
+} from '../store/cartDraftSlice';
+import { selectIdempotencyKey } from '../store/idempotencyKeysSlice';
+import { addItems, applyEdits, hasQuantities } from '../utils/cartLines';
+import { ApiError, isRejection } from '../utils/errors';
+import { replaceCart } from './api/cart';
+import { fetchOrders } from './api/orders';
+import { invalidateCart, loadCart, reloadCart, storeCart } from './cartCache';
+
+const MAX_ATTEMPT_COUNT = 5;
+const REFUSED_EDIT_CODES = ['item_unavailable', 'line_limit', 'quantity_limit'];
+const UNKNOWN_OUTCOME_MESSAGE =
+  "We couldn't confirm that. Check your cart before you add it again.";
+
+/** Replaces the lines with `changeLines(lines)`. On `cart_changed` it starts from the returned cart. */
+async function writeLines(services, changeLines) {
+  const { apiClient, queryClient } = services;
+  let cart = await loadCart(services);
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const items = changeLines(cart.items).map(({ packSizeId, shadeId, quantity }) => ({
+      packSizeId,
+      shadeId,
+      quantity,
+    }));
+    try {
+      return storeCart(queryClient, await replaceCart(apiClient, { version: cart.version, items }));
+    } catch (error) {
+      if (REFUSED_EDIT_CODES.includes(error.code)) invalidateCart(queryClient);
+      if (error.code !== 'cart_changed' || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      cart = error.data;
+      await storeCart(queryClient, cart);
+    }
+  }
+}
+
+async function sendEdits(services, edits, onEditRefused) {
+  try {
+    await writeLines(services, (lines) => applyEdits(lines, edits));
+  } catch (error) {
+    if (!REFUSED_EDIT_CODES.includes(error.code)) throw error;
+    if (edits.length > 1) return sendEditsSeparately(services, edits, onEditRefused);
+    onEditRefused(edits[0], error);
+  }
+  services.store.dispatch(clearSentEdits(edits));
+}
+
+/** A refusal does not name its line. Removals go first, because they make room for new lines. */
+async function sendEditsSeparately(services, edits, onEditRefused) {
+  for (const edit of [...edits].sort((first, second) => first.quantity - second.quantity)) {
+    await sendEdits(services, [edit], onEditRefused);
+  }
+}
+
+/** After a checkout without a response, the user may have edited lines that are already ordered. */
+async function discardOrderedEdits({ apiClient, queryClient, store }) {
+  const idempotencyKey = selectIdempotencyKey(store.getState(), 'order');
+  if (idempotencyKey === null) return;
+  const { items: orders } = await fetchOrders(apiClient, { idempotencyKey });
+  if (orders.length === 0) return;
+  store.dispatch(clearOrderedDraft());
+  invalidateCart(queryClient);
+}
+
+/**
+ * Sends the draft's edits. One that the server refuses is dropped and passed to
+ * `onEditRefused(edit, error)`. After any other failure the edits stay in the draft.
+ */
+export async function sendDraftEdits(services, onEditRefused) {
+  const { store } = services;
+  if (selectCartEdits(store.getState()).length === 0) return;
+  store.dispatch(setSyncFailed(false));
+  try {
+    await discardOrderedEdits(services);
+    const edits = selectCartEdits(store.getState());
+    if (edits.length > 0) await sendEdits(services, edits, onEditRefused);
+  } catch (error) {
+    store.dispatch(setSyncFailed(true));
+    throw error;
+  }
+}
+
+/** For a write that adds to quantities, where "try again" could add them twice. */
+export function createUnknownOutcomeError({ message, status }) {
+  return new ApiError(message, { status, body: { message: UNKNOWN_OUTCOME_MESSAGE } });
+}
+
+/** Adds to the server's quantities. After an unknown outcome it reads the cart and never resends. */
+export async function addItemsToCart(services, items) {
+  await loadCart(services);
+  let sentLines;
+  try {
+    await writeLines(services, (lines) => {
+      sentLines = addItems(lines, items);
+      return sentLines;
+    });
+  } catch (error) {
+    if (isRejection(error)) throw error;
+    const cart = await reloadCart(services).catch(() => {
+      throw createUnknownOutcomeError(error);
+    });
+    if (!hasQuantities(cart.items, sentLines)) throw error;
+  }
+}
