@@ -20,6 +20,7 @@ function createApiClient(target, accessToken) {
   }
 
   return {
+    sendRequest,
     getData,
     get: (url, headers) => sendRequest('get', url, undefined, headers),
     post: (url, body, headers) => sendRequest('post', url, body, headers),

@@ -8,8 +8,11 @@ const TEST_ENV = {
   MAIL_FROM: 'Tintwell <no-reply@example.com>',
 };
 
+// Fixed, so that every run sends the same input. Set PROPERTY_SEED to explore other input.
+const PROPERTY_SEED = Number(process.env.PROPERTY_SEED ?? 439);
+
 function createTestConfig(env) {
   return parseConfig({ ...TEST_ENV, ...env });
 }
 
-module.exports = { TEST_ENV, createTestConfig };
+module.exports = { TEST_ENV, PROPERTY_SEED, createTestConfig };
