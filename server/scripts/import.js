@@ -1,11 +1,12 @@
 const path = require('node:path');
 const { parseArgs } = require('node:util');
-const { loadEnvFile } = require('../config/env');
+const { getDatabaseUrl, loadEnvFile } = require('../config/env');
 const { ImportError } = require('../importer/errors');
 const { importFile } = require('../importer/import-file');
 const { KINDS } = require('../importer/kinds');
 const { DECIMAL_SEPARATORS } = require('../importer/numbers');
 const { formatImportError, formatSummary } = require('../importer/report');
+const { getErrorReason } = require('../utils/error-reason');
 
 const PROGRESS_INTERVAL_MS = 2000;
 const USAGE = `Usage: npm run import -- <${Object.keys(KINDS).join('|')}> <file> [options]
@@ -28,9 +29,8 @@ function createImportRequest({ positionals, values }, env) {
   const [kindName, file] = positionals;
   assertOneOf('The kind', kindName, Object.keys(KINDS));
   if (values.decimal !== undefined) assertOneOf('--decimal', values.decimal, DECIMAL_SEPARATORS);
-  if (!env.DATABASE_URL) throw new Error('Missing environment variable: DATABASE_URL');
   return {
-    databaseUrl: env.DATABASE_URL,
+    databaseUrl: getDatabaseUrl(env),
     kindName,
     // npm runs scripts in server/ and passes the directory of the call as INIT_CWD.
     filePath: path.resolve(env.INIT_CWD ?? '', file),
@@ -63,8 +63,7 @@ async function runCommand() {
 }
 
 runCommand().then(console.log, (error) => {
-  // A refused connection to a host with several addresses has a code but no message.
-  const failure = `Import failed: ${error.message || error.code}`;
+  const failure = `Import failed: ${getErrorReason(error)}`;
   console.error(error instanceof ImportError ? formatImportError(error) : failure);
   process.exitCode = 1;
 });

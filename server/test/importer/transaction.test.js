@@ -1,9 +1,8 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
-const { createSignedInClient } = require('../support/context');
-const { createFormula } = require('../support/factories');
+const { beginOperatorTransaction, waitUntilBlocked } = require('../support/concurrency');
+const { placeOrder, prepareCheckout, putCart } = require('../support/dealer-actions');
 const { setUpImporter } = require('../support/importer');
-const { waitUntil } = require('../support/wait-until');
 
 const { context, importCsv, importSamples, selectValues } = setUpImporter();
 const KIND_NAMES = ['shades', 'colorants', 'products', 'formulas'];
@@ -16,13 +15,13 @@ function selectRowVersions() {
 }
 
 /** Runs `statement` in the importing transaction after it has written `table`, during this test. */
-async function interceptWrite(testContext, table, statement) {
+async function interceptWrite(t, table, statement) {
   await context.pool.query(
     `CREATE FUNCTION intercept_write() RETURNS trigger LANGUAGE plpgsql
      AS $$ BEGIN ${statement}; RETURN NULL; END $$;
      CREATE TRIGGER intercept_write AFTER INSERT ON ${table} EXECUTE FUNCTION intercept_write()`,
   );
-  testContext.after(() => context.pool.query('DROP FUNCTION intercept_write CASCADE'));
+  t.after(() => context.pool.query('DROP FUNCTION intercept_write CASCADE'));
 }
 
 test('the samples load into a catalogue without gaps', async () => {
@@ -41,8 +40,8 @@ test('a second run writes no row', async () => {
   assert.deepEqual(await selectRowVersions(), expectedVersions);
 });
 
-test('a failure while writing undoes the tables that were already written', async (testContext) => {
-  await interceptWrite(testContext, 'pack_sizes', 'RAISE disk_full');
+test('a failure while writing undoes the tables that were already written', async (t) => {
+  await interceptWrite(t, 'pack_sizes', 'RAISE disk_full');
 
   await assert.rejects(importSamples('products'), /disk_full/);
 
@@ -55,25 +54,20 @@ test('two simultaneous imports of one file add its rows once', async () => {
   assert.deepEqual(results.map((counts) => counts.Shades.added).sort(), [0, 6]);
 });
 
-test('a dealer can fill a cart while an import is uncommitted', async (testContext) => {
+test('a dealer can order while an import is uncommitted', async (t) => {
   await importSamples('shades', 'colorants', 'products');
-  const { packSizeId, shadeId } = await createFormula(context.pool);
-  const client = await createSignedInClient(context);
-  await interceptWrite(testContext, 'formula_lines', 'PERFORM pg_advisory_xact_lock(1)');
-  const blocker = await context.pool.connect();
-  await blocker.query('SELECT pg_advisory_lock(1)');
+  const { client, selection, checkout } = await prepareCheckout(context);
+  const blocker = await beginOperatorTransaction(t, context);
+  await blocker.query('SELECT pg_advisory_xact_lock(1)');
+  await interceptWrite(t, 'formula_lines', 'PERFORM pg_advisory_xact_lock(1)');
   const pendingImport = importSamples('formulas');
-  await waitUntil(async () => {
-    const sql = `SELECT FROM pg_stat_activity WHERE wait_event = 'advisory' AND datname = current_database()`;
-    return (await context.pool.query(sql)).rowCount;
-  });
+  await waitUntilBlocked(context.pool, 1);
 
-  const response = await client
-    .put('/cart', { version: 0, items: [{ packSizeId, shadeId, quantity: 1 }] })
-    .finally(() => blocker.release(true));
+  const cart = (await putCart(client, [{ ...selection, quantity: 2 }])).body.data;
+  const response = await placeOrder(client, { ...checkout, cartVersion: cart.version });
 
-  await pendingImport;
-  assert.equal(response.status, 200);
+  await Promise.all([blocker.query('COMMIT'), pendingImport]);
+  assert.equal(response.status, 201);
 });
 
 test('progress names each stage with its row count', async () => {

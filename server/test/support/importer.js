@@ -1,13 +1,12 @@
 const assert = require('node:assert/strict');
 const { randomUUID } = require('node:crypto');
-const { mkdtempSync, rmSync, writeFileSync } = require('node:fs');
-const { tmpdir } = require('node:os');
 const path = require('node:path');
-const { after, beforeEach } = require('node:test');
+const { beforeEach } = require('node:test');
 const { ImportError } = require('../../importer/errors');
 const { importFile } = require('../../importer/import-file');
 const { formatImportError } = require('../../importer/report');
 const { setUpOperatorContext } = require('./operator');
+const { writeTemporaryFile } = require('./temporary-file');
 
 function getSamplePath(kindName) {
   return path.join(__dirname, '..', '..', 'samples', `${kindName}.csv`);
@@ -16,19 +15,16 @@ function getSamplePath(kindName) {
 /** Gives each test an empty catalogue, and functions that import into it as the operator. */
 function setUpImporter() {
   const context = setUpOperatorContext();
-  const directory = mkdtempSync(path.join(tmpdir(), 'tintwell-import-'));
   beforeEach(() =>
     context.pool.query(
       'DELETE FROM products; DELETE FROM shades; DELETE FROM fan_decks; DELETE FROM colorants',
     ),
   );
-  after(() => rmSync(directory, { recursive: true }));
 
   /** `content` is an array of lines, a string or a Buffer. Returns the file's path. */
   function writeCsv(content) {
-    const filePath = path.join(directory, `${randomUUID()}.csv`);
-    writeFileSync(filePath, Array.isArray(content) ? content.join('\n') : content);
-    return filePath;
+    const data = Array.isArray(content) ? content.join('\n') : content;
+    return writeTemporaryFile(`${randomUUID()}.csv`, data);
   }
 
   function importPath(kindName, filePath, { onProgress, ...options } = {}) {
