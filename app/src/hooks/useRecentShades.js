@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
-import { selectRecentShadeIds } from '../store/recentShadesSlice';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { addRecentShade, selectRecentShadeIds } from '../store/recentShadesSlice';
 import { useShadeLookup } from './useShadeCatalogue';
 
 /** Returns the recent shades that are still in the catalogue, newest first. */
@@ -11,4 +11,12 @@ export function useRecentShades() {
     () => shadeIds.map((shadeId) => shadesById.get(shadeId)).filter(Boolean),
     [shadeIds, shadesById],
   );
+}
+
+/** Makes `shadeId` the most recent shade. It is undefined until the shade is known to exist. */
+export function useRecordRecentShade(shadeId) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    if (shadeId) dispatch(addRecentShade(shadeId));
+  }, [dispatch, shadeId]);
 }

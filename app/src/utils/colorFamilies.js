@@ -14,7 +14,7 @@ const COLOR_FAMILIES = [
   { value: 'white', title: 'Whites', dotHex: '#FBFAF6' },
 ];
 
-/** Returns the `value` of a colour family. The boundaries are in OKLCH, and were set by eye. */
+/** Returns the `value` of a colour family. The boundaries are in OKLCH. */
 export function getColorFamily(hex) {
   const { l: lightness, c: chroma, h: hue } = convertHexToOklch(hex);
   const isWarm = hue >= 40 && hue < 110;

@@ -7,14 +7,19 @@ function getAdvice({ searchText, hasFamilyFilter }) {
 }
 
 /** The empty result of a search. `onFamilyClear` is given while a colour family is selected. */
-export default function NoShadeResults({ searchText, onSearchClear, onFamilyClear }) {
+export default function NoShadeResults({
+  searchText,
+  clearTitle = 'Show all shades',
+  onSearchClear,
+  onFamilyClear,
+}) {
   const hasFamilyFilter = Boolean(onFamilyClear);
   return (
     <EmptyState
       icon="search-outline"
       title="No shades found"
       message={getAdvice({ searchText, hasFamilyFilter })}
-      actionTitle={hasFamilyFilter ? 'Search all colours' : 'Start again'}
+      actionTitle={hasFamilyFilter ? 'Search all colours' : clearTitle}
       onAction={onFamilyClear ?? onSearchClear}
     />
   );

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import QueryContent from '../components/QueryContent';
+import Screen from '../components/Screen';
+import SearchField from '../components/SearchField';
+import FanDeckList from '../components/shades/FanDeckList';
+import NoShadeResults from '../components/shades/NoShadeResults';
+import PartialCatalogueBanner from '../components/shades/PartialCatalogueBanner';
+import ShadeGrid from '../components/shades/ShadeGrid';
+import ShadeGridSkeleton from '../components/shades/ShadeGridSkeleton';
+import TabHeader from '../components/TabHeader';
+import Toolbar from '../components/Toolbar';
+import { useOpenShade } from '../hooks/useOpenShade';
+import { useShadeCatalogue } from '../hooks/useShadeCatalogue';
+import { useShadeSearch } from '../hooks/useShadeSearch';
+import { useWindowSize } from '../hooks/useWindowSize';
+
+const SEARCH_LABEL = 'Search every deck by code or name';
+
+export default function FanDecksScreen() {
+  const [searchText, setSearchText] = useState('');
+  const catalogue = useShadeCatalogue();
+  const results = useShadeSearch(catalogue.data, searchText);
+  const openShade = useOpenShade();
+  const { isNarrow, isShort } = useWindowSize();
+  const isSearching = searchText.trim() !== '';
+  // In a short window, the header and the keyboard would leave no room for results.
+  const isHeaderHidden = isSearching && isShort;
+
+  return (
+    <Screen
+      header={!isHeaderHidden && <TabHeader title="Fan decks" />}
+      offlineMessage="Showing the decks saved on this phone."
+    >
+      <Toolbar>
+        <SearchField
+          label={SEARCH_LABEL}
+          placeholder={isNarrow ? 'Search every deck' : SEARCH_LABEL}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        {isSearching && <PartialCatalogueBanner catalogue={catalogue} />}
+      </Toolbar>
+      {isSearching ? (
+        <QueryContent query={catalogue} subject="the shades" skeleton={<ShadeGridSkeleton />}>
+          {() => (
+            <ShadeGrid
+              shades={results}
+              searchText={searchText}
+              onShadePress={openShade}
+              refetch={catalogue.refetch}
+              empty={
+                <NoShadeResults
+                  searchText={searchText}
+                  clearTitle="Browse the decks"
+                  onSearchClear={() => setSearchText('')}
+                />
+              }
+            />
+          )}
+        </QueryContent>
+      ) : (
+        <FanDeckList refetch={catalogue.refetch} />
+      )}
+    </Screen>
+  );
+}

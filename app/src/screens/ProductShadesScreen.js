@@ -1,0 +1,53 @@
+import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import ShadeBrowser from '../components/shades/ShadeBrowser';
+import StackHeader from '../components/StackHeader';
+import { useProducts } from '../hooks/useProducts';
+import { useProductShades } from '../hooks/useProductShades';
+import { addRecentShade } from '../store/recentShadesSlice';
+
+/** The picker behind "Tint this product": the shades that have a formula in the product. */
+export default function ProductShadesScreen({ navigation, route }) {
+  const { productId } = route.params;
+  const dispatch = useDispatch();
+  const { data: products } = useProducts();
+  const product = products?.find(({ id }) => id === productId);
+  const isWithdrawn = products && !product;
+  const shadesQuery = useProductShades(productId);
+
+  const openFormula = useCallback(
+    (shade) => {
+      Keyboard.dismiss();
+      dispatch(addRecentShade(shade.id));
+      navigation.navigate('Formula', { shadeId: shade.id, productId });
+    },
+    [dispatch, navigation, productId],
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title={product?.name ?? 'Choose a shade'} caption={product?.baseName} />}
+      offlineMessage="Connect to tint this product."
+    >
+      <ShadeBrowser
+        query={shadesQuery}
+        onShadePress={openFormula}
+        empty={
+          <EmptyState
+            title={isWithdrawn ? 'No longer available' : 'No shades to tint yet'}
+            message={
+              isWithdrawn
+                ? 'This product has been withdrawn from the range.'
+                : 'This product has no formulas so far. You can still order it untinted.'
+            }
+            actionTitle="Go back"
+            onAction={() => navigation.goBack()}
+          />
+        }
+      />
+    </Screen>
+  );
+}
