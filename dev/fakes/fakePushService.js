@@ -12,6 +12,8 @@ function addHandler(handlers, handler) {
 export function createFakePushService({ permission = 'granted', promptResult = 'granted' } = {}) {
   const receiveHandlers = new Set();
   const openHandlers = new Set();
+  const tokenHandlers = new Set();
+  let currentToken = FAKE_PUSH_TOKEN;
   let heldTap = null;
 
   const service = {
@@ -24,12 +26,14 @@ export function createFakePushService({ permission = 'granted', promptResult = '
     async register() {
       if (service.permission === 'undetermined') service.permission = promptResult;
       service.isRegistered = service.permission === 'granted';
-      return service.isRegistered ? FAKE_PUSH_TOKEN : null;
+      return service.isRegistered ? currentToken : null;
     },
 
     async unregister() {
       service.isRegistered = false;
     },
+
+    onToken: (handler) => addHandler(tokenHandlers, handler),
 
     onReceive: (handler) => addHandler(receiveHandlers, handler),
 
@@ -37,6 +41,11 @@ export function createFakePushService({ permission = 'granted', promptResult = '
       if (heldTap) handler(heldTap);
       heldTap = null;
       return addHandler(openHandlers, handler);
+    },
+
+    emitToken(token) {
+      currentToken = token;
+      tokenHandlers.forEach((handler) => handler(token));
     },
 
     emitNotification(notification) {

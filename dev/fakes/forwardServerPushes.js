@@ -7,11 +7,14 @@ export async function forwardServerPushes({ apiUrl, pushService }) {
   let query = '';
   while (true) {
     try {
-      const { lastId, pushes } = await (await fetch(`${apiUrl}/dev/pushes${query}`)).json();
-      query = `?after=${lastId}`;
+      const response = await fetch(`${apiUrl}/dev/pushes${query}`);
+      const { lastId, pushes } = await response.json();
       for (const { token, title, body, data } of pushes) {
-        if (token === FAKE_PUSH_TOKEN) pushService.emitNotification({ ...data, title, body });
+        if (token === FAKE_PUSH_TOKEN && pushService.isRegistered) {
+          pushService.emitNotification({ ...data, title, body });
+        }
       }
+      query = `?after=${lastId}`;
     } catch {
       // The server is restarting or the device is offline. The next poll catches up.
     }

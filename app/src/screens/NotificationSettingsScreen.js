@@ -1,0 +1,50 @@
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import InlineQueryContent from '../components/InlineQueryContent';
+import NotificationSwitch from '../components/notifications/NotificationSwitch';
+import PushPermissionCard from '../components/notifications/PushPermissionCard';
+import Screen from '../components/Screen';
+import ScrollContent from '../components/ScrollContent';
+import Section from '../components/Section';
+import StackHeader from '../components/StackHeader';
+import { useAccount } from '../hooks/useAccount';
+
+export default function NotificationSettingsScreen() {
+  const accountQuery = useAccount();
+
+  return (
+    <Screen
+      header={<StackHeader title="Notification settings" />}
+      offlineMessage="Connect to change your choices."
+    >
+      <ScrollContent refetch={accountQuery.refetch}>
+        <PushPermissionCard />
+        <Section title="Tell me about">
+          <InlineQueryContent query={accountQuery} subject="your choices">
+            {(account) => (
+              <Card hasDividers>
+                <NotificationSwitch
+                  account={account}
+                  field="notifyOrders"
+                  icon="receipt"
+                  title="Orders"
+                  subtitle="Confirmed, dispatched, delivered or cancelled"
+                />
+                <NotificationSwitch
+                  account={account}
+                  field="notifyAnnouncements"
+                  icon="megaphone"
+                  title="News and offers"
+                  subtitle="Promotions, new products and announcements"
+                />
+              </Card>
+            )}
+          </InlineQueryContent>
+          <AppText variant="caption" color="textMuted">
+            These choices apply to every phone signed in to your account.
+          </AppText>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}
