@@ -1,0 +1,40 @@
+import { useToast } from '../../context/ToastContext';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSaveFormula } from '../../hooks/useSavedFormulas';
+import Button from '../Button';
+import ErrorBanner from '../ErrorBanner';
+import OfflineBanner from '../OfflineBanner';
+import Sheet from '../Sheet';
+import RecipeJobFields from './RecipeJobFields';
+
+export default function SaveFormulaSheet({ formulaIds, recipe, jobForm, onClose }) {
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const saveFormula = useSaveFormula();
+
+  const submitForm = useFormSubmit(jobForm.handleSubmit, async ({ jobLabel }) => {
+    await saveFormula.mutateAsync({ ...formulaIds, label: jobLabel.trim() || null });
+    onClose();
+    showToast('Added to Saved formulas');
+  });
+
+  return (
+    <Sheet
+      title="Save formula"
+      onClose={onClose}
+      footer={
+        <Button
+          title="Save formula"
+          isLoading={saveFormula.isPending}
+          isDisabled={isOffline}
+          onPress={submitForm}
+        />
+      }
+    >
+      <OfflineBanner message="Connect to save this formula." />
+      <RecipeJobFields recipe={recipe} control={jobForm.control} onSubmitEditing={submitForm} />
+      <ErrorBanner error={saveFormula.error} />
+    </Sheet>
+  );
+}
