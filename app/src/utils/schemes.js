@@ -1,7 +1,7 @@
 import { ZONES } from '../constants/zones';
 
 /**
- * `shadesByZone` has an entry for each painted zone. `removedZones` are those whose shade has left
+ * `shadesByZone` has a shade for each painted zone. `removedZones` are those whose shade has left
  * the catalogue. `savedSchemeId` identifies the saved scheme that this one was opened from.
  */
 export const EMPTY_SCHEME = {
@@ -59,4 +59,11 @@ export function describeShades(shadesByZone) {
     (zone) => `${zone} in ${shadesByZone[zone].name}`,
   );
   return phrases.join(', ') || 'not painted';
+}
+
+export function describeRemovedZones(removedZones) {
+  const lastZone = removedZones.at(-1);
+  if (removedZones.length === 1) return `The shade on the ${lastZone} is no longer in the range.`;
+  const otherZones = removedZones.slice(0, -1).join(', ');
+  return `The shades on the ${otherZones} and ${lastZone} are no longer in the range.`;
 }

@@ -3,19 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { buildRoomPaths } from './roomPaths';
-import { findRoomTemplate, ROOM_ASPECT_RATIO, ROOM_HEIGHT, ROOM_WIDTH } from './roomTemplates';
+import { calculateCrop, findRoomTemplate, ROOM_ASPECT_RATIO } from './roomTemplates';
 import ZoneTapTarget from './ZoneTapTarget';
-
-/** Returns the full-height slice centred on `focusX`, clamped to the drawing's bounds. */
-function calculateCrop(focusX, aspectRatio) {
-  const width = Math.min(ROOM_HEIGHT * aspectRatio, ROOM_WIDTH);
-  const x = Math.min(Math.max(focusX - width / 2, 0), ROOM_WIDTH - width);
-  return { x, width };
-}
 
 /**
  * A room painted with `zoneHexes` (`{ walls?, trim?, ceiling? }`), as wide as its parent.
- * `cropAspectRatio` (width / height) selects a portrait slice; `onZonePress` receives a tapped zone.
+ * `cropAspectRatio` (width / height) selects a slice; `onZonePress` receives a tapped zone.
  */
 function RoomDrawing({
   roomId,
@@ -27,7 +20,7 @@ function RoomDrawing({
   style,
 }) {
   const template = findRoomTemplate(roomId);
-  const crop = calculateCrop(template.focusX, cropAspectRatio);
+  const crop = calculateCrop(template, cropAspectRatio);
   const paths = buildRoomPaths(template, zoneHexes, highlightedZone);
 
   return (
@@ -35,12 +28,12 @@ function RoomDrawing({
       accessible={Boolean(accessibilityLabel)}
       accessibilityLabel={accessibilityLabel}
       accessibilityRole={accessibilityLabel ? 'image' : undefined}
-      style={[styles.container, { aspectRatio: crop.width / ROOM_HEIGHT }, style]}
+      style={[styles.container, { aspectRatio: cropAspectRatio }, style]}
     >
       <Svg
         width="100%"
         height="100%"
-        viewBox={`${crop.x} 0 ${crop.width} ${ROOM_HEIGHT}`}
+        viewBox={`${crop.x} ${crop.y} ${crop.width} ${crop.height}`}
         preserveAspectRatio="xMidYMid slice"
       >
         <G strokeLinecap="round" strokeLinejoin="round">

@@ -46,7 +46,7 @@ test('is one labelled image for screen readers', () => {
 test.each([
   [undefined, 1.2],
   [0.7, 0.7],
-  [2, 1.2],
+  [2, 2],
 ])('cropAspectRatio %s gives an aspect ratio of %s', (cropAspectRatio, expectedAspectRatio) => {
   renderDrawing({ cropAspectRatio, accessibilityLabel: 'Living room' });
 
@@ -72,6 +72,16 @@ describe('onZonePress', () => {
     await tapDrawing({ layoutWidth: 210, x: 20, y: 120 });
 
     expect(onZonePress.mock.calls).toEqual([['walls']]);
+  });
+
+  test('accounts for the offset of a landscape crop', async () => {
+    const onZonePress = jest.fn();
+    renderDrawing({ roomId: 'house-front', onZonePress, cropAspectRatio: 3 });
+
+    // Without the offset, this point is in the sky.
+    await tapDrawing({ layoutWidth: 360, x: 240, y: 40 });
+
+    expect(onZonePress.mock.calls).toEqual([['ceiling']]);
   });
 
   test('is not called for a tap on the floor', async () => {

@@ -20,7 +20,7 @@ export default function ZoneTapTarget({ roomId, crop, onZonePress }) {
     .withTestId('room-tap')
     .onStart(({ x, y }) => {
       const scale = crop.width / layoutWidth;
-      const zone = findZoneAtPoint(roomId, { x: crop.x + x * scale, y: y * scale });
+      const zone = findZoneAtPoint(roomId, { x: crop.x + x * scale, y: crop.y + y * scale });
       if (zone) {
         onZonePress(zone);
       }

@@ -1,11 +1,20 @@
-import { formatHex, interpolate, wcagContrast } from 'culori';
+import {
+  formatHex,
+  interpolate,
+  modeLrgb,
+  modeRgb,
+  useMode as registerMode,
+  wcagContrast,
+} from 'culori/fn';
+import { UNPAINTED_ZONE_HEXES } from '../../constants/zones';
+
+registerMode(modeRgb);
+registerMode(modeLrgb);
 
 const DARK_LINE_HEX = '#2B2E35';
 const WHITE_HEX = '#FFFFFF';
 const MIN_LINE_CONTRAST = 2.5;
 const LIGHT_LINE_WHITE_RATIO = 0.5;
-
-const UNPAINTED_ZONE_HEXES = { walls: '#F3F1EB', trim: '#FCFBF8', ceiling: '#FAF9F5' };
 
 // Materials are near-neutral so that they do not bias the perception of a shade.
 const MATERIAL_HEXES = {

@@ -1,4 +1,4 @@
-import { wcagContrast } from 'culori';
+import { wcagContrast } from 'culori/fn';
 
 import { buildRoomPaths } from './roomPaths';
 

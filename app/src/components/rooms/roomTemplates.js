@@ -12,8 +12,9 @@ export const ROOM_HEIGHT = 300;
 export const ROOM_ASPECT_RATIO = ROOM_WIDTH / ROOM_HEIGHT;
 
 /**
- * A template is `{ id, name, focusX, shapes }`. `focusX` is the centre of its portrait crop, and
- * `shapes` are in paint order, back to front. Coordinates are viewBox units. A shape has:
+ * A template is `{ id, name, focusX, cropTop, shapes }`. `focusX` is the centre of its portrait crop,
+ * `cropTop` is the top edge of its landscape crop, and `shapes` are in paint order, back to front.
+ * Coordinates are viewBox units. A shape has:
  * - `d`: SVG path data, in the subset that `convertPathToPolygons` accepts.
  * - `fill` (optional): a zone, or a material from roomPaths.js. Without it, only lines are drawn.
  * - `line` (optional): a line style from roomPaths.js.
@@ -25,6 +26,15 @@ export const ROOM_TEMPLATES = [LIVING_ROOM, BEDROOM, KITCHEN, DINING_ROOM, STUDY
 /** Returns the template for `roomId`, or the living room when `roomId` is unknown. */
 export function findRoomTemplate(roomId) {
   return ROOM_TEMPLATES.find((template) => template.id === roomId) ?? LIVING_ROOM;
+}
+
+/** Returns the largest rectangle of the drawing that has `aspectRatio` (width / height). */
+export function calculateCrop({ focusX, cropTop }, aspectRatio) {
+  const width = Math.min(ROOM_HEIGHT * aspectRatio, ROOM_WIDTH);
+  const height = Math.min(ROOM_WIDTH / aspectRatio, ROOM_HEIGHT);
+  const x = Math.min(Math.max(focusX - width / 2, 0), ROOM_WIDTH - width);
+  const y = Math.min(cropTop, (ROOM_HEIGHT - height) / 2);
+  return { x, y, width, height };
 }
 
 function isPointInShape(point, shape) {

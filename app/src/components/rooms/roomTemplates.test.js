@@ -1,11 +1,11 @@
-import { findRoomTemplate, findZoneAtPoint, ROOM_HEIGHT, ROOM_TEMPLATES } from './roomTemplates';
+import { calculateCrop, findRoomTemplate, findZoneAtPoint, ROOM_TEMPLATES } from './roomTemplates';
 
 const ALL_ZONES = new Set(['walls', 'trim', 'ceiling']);
 
-function findVisibleZones(roomId, { minX, maxX }) {
+function findVisibleZones(roomId, crop) {
   const zones = [];
-  for (let x = minX; x <= maxX; x += 25) {
-    for (let y = 0; y <= ROOM_HEIGHT; y += 7) {
+  for (let x = crop.x; x <= crop.x + crop.width; x += 25) {
+    for (let y = crop.y; y <= crop.y + crop.height; y += 7) {
       zones.push(findZoneAtPoint(roomId, { x, y }));
     }
   }
@@ -29,9 +29,11 @@ describe('findRoomTemplate', () => {
   });
 });
 
-describe.each(ROOM_TEMPLATES)('$name', ({ id, focusX, shapes }) => {
-  test('shows all three zones in its portrait crop', () => {
-    expect(findVisibleZones(id, { minX: focusX - 100, maxX: focusX + 100 })).toEqual(ALL_ZONES);
+describe.each(ROOM_TEMPLATES)('$name', (template) => {
+  const { id, shapes } = template;
+
+  test.each([0.55, 3])('shows all three zones when cropped to a ratio of %s', (aspectRatio) => {
+    expect(findVisibleZones(id, calculateCrop(template, aspectRatio))).toEqual(ALL_ZONES);
   });
 
   test('has an outline for each zone', () => {

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSavedSchemes } from '../../hooks/useSavedSchemes';
+import { useShareScheme } from '../../hooks/useShareScheme';
+import { listPaintedZones } from '../../utils/schemes';
+import Button from '../Button';
+import SaveSchemeSheet from './SaveSchemeSheet';
+
+/** Share and Save for the scheme in the editor. `onSaved` receives the saved scheme's id. */
+export default function SchemeActions({ scheme, onSaved }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isOffline = useIsOffline();
+  const shareScheme = useShareScheme();
+  const savedScheme = useSavedSchemes().data?.find(({ id }) => id === scheme.savedSchemeId);
+  const isEmpty = listPaintedZones(scheme.shadesByZone).length === 0;
+
+  return (
+    <View style={styles.row}>
+      <Button
+        title="Share"
+        icon="share-outline"
+        variant="secondary"
+        isDisabled={isEmpty}
+        onPress={() => shareScheme({ ...scheme, name: savedScheme?.name })}
+      />
+      <Button
+        title="Save scheme"
+        isDisabled={isEmpty || isOffline}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.save}
+      />
+      {isSheetOpen && (
+        <SaveSchemeSheet
+          scheme={scheme}
+          savedScheme={savedScheme}
+          onSaved={onSaved}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  save: { flex: 1 },
+});
