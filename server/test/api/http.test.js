@@ -83,7 +83,7 @@ describe('errors', () => {
     test(`POST ${path} is not found, because dealers only read it`, async () => {
       const { accessToken } = await createSignedInClient(context);
 
-      const response = await supertest(context.app)
+      const response = await supertest(context.url)
         .post(path)
         .auth(accessToken, { type: 'bearer' });
 

@@ -22,7 +22,7 @@ function postLogout({ refreshToken }) {
 }
 
 function requestAccount(accessToken) {
-  return createApiClient(context.app, accessToken).get('/me');
+  return createApiClient(context.url, accessToken).get('/me');
 }
 
 function getSessionId({ accessToken }) {

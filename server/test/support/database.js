@@ -40,6 +40,10 @@ async function createDatabase(databaseName) {
 async function createTestDatabase() {
   const databaseName = `tintwell_test_${randomBytes(6).toString('hex')}`;
   const url = await createDatabase(databaseName);
+  // A temporary database need not wait for the disk.
+  await queryMaintenanceDatabase(
+    `ALTER DATABASE ${escapeIdentifier(databaseName)} SET synchronous_commit = off`,
+  );
   await migrateDatabase(url);
   const pool = createPool({ databaseUrl: url, logger: SILENT_LOGGER });
   return {

@@ -5,9 +5,14 @@ const Ajv = require('ajv/dist/2020');
 const addFormats = require('ajv-formats');
 const YAML = require('yaml');
 
-const openApi = YAML.parse(fs.readFileSync(path.join(__dirname, '../../openapi.yaml'), 'utf8'));
-const ajv = addFormats(new Ajv({ strict: false }));
-const validatorsBySchema = new Map();
+// Absolute references let Ajv compile each shared schema once, not once per response.
+const openApi = YAML.parse(
+  fs
+    .readFileSync(path.join(__dirname, '../../openapi.yaml'), 'utf8')
+    .replaceAll('#/components/schemas/', 'openapi.yaml#/components/schemas/'),
+);
+const ajv = addFormats(new Ajv({ strict: false, validateSchema: false, inlineRefs: false }));
+ajv.addSchema({ components: openApi.components }, 'openapi.yaml');
 
 function findOperation(method, pathname) {
   const template = Object.keys(openApi.paths).find((candidate) =>
@@ -21,13 +26,6 @@ function findResponse(operation, status) {
   return response.$ref ? openApi.components.responses[path.basename(response.$ref)] : response;
 }
 
-function getValidator(schema) {
-  if (!validatorsBySchema.has(schema)) {
-    validatorsBySchema.set(schema, ajv.compile({ ...schema, components: openApi.components }));
-  }
-  return validatorsBySchema.get(schema);
-}
-
 /** Fails unless openapi.yaml describes this response: its path, status, body and error code. */
 function assertMatchesOpenApi({ method, url, status, body }) {
   const label = `${method} ${url} ${status}`;
@@ -37,7 +35,7 @@ function assertMatchesOpenApi({ method, url, status, body }) {
   const response = findResponse(operation, status);
   const schema = response.content?.['application/json']?.schema;
   if (!schema) return;
-  const validateBody = getValidator(schema);
+  const validateBody = ajv.compile(schema);
   assert.ok(validateBody(body), `${label}: ${JSON.stringify(validateBody.errors)}`);
   if (!body.success) {
     assert.ok(

@@ -127,7 +127,7 @@ function sendOperation(context, operation, { accessToken, path, query, header, b
   const payload = contentType?.endsWith('urlencoded')
     ? encodeParameters(body ?? {})
     : JSON.stringify(body);
-  const { sendRequest } = createApiClient(context.app, accessToken);
+  const { sendRequest } = createApiClient(context.url, accessToken);
   return sendRequest(method, `${pathname}?${encodeParameters(query)}`, payload, headers);
 }
 
