@@ -13,7 +13,7 @@ const LINE_LIMIT_MESSAGE = `A cart holds up to ${MAX_CART_LINE_COUNT} lines. Pla
 
 const selectEditedCart = createSelector([(state, cart) => cart, selectCartEdits], buildEditedCart);
 
-function getEditedCart({ store, queryClient }) {
+export function getEditedCart({ store, queryClient }) {
   return selectEditedCart(store.getState(), queryClient.getQueryData(CART_KEY));
 }
 

@@ -1,4 +1,5 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
+import { formatVolume } from './format';
 
 /** Lines with equal pack size and shade are the same line. */
 export function getLineKey({ packSizeId, shadeId }) {
@@ -7,6 +8,11 @@ export function getLineKey({ packSizeId, shadeId }) {
 
 export function findLine(lines, { packSizeId, shadeId = null }) {
   return lines.find((line) => line.packSizeId === packSizeId && (line.shadeId ?? null) === shadeId);
+}
+
+/** Names a line for screen readers: "Interior Emulsion, Pastel base, Sea Mist, 1 L". */
+export function formatLineLabel({ productName, baseName, shadeName, volumeMl }) {
+  return [productName, baseName, shadeName, formatVolume(volumeMl)].filter(Boolean).join(', ');
 }
 
 /**
@@ -46,6 +52,10 @@ export function buildEditedCart(cart, edits) {
   const items = applyEdits(cart?.items ?? [], edits);
   const subtotal = items.reduce((sum, line) => sum.plus(calculateLineTotal(line)), new Big(0));
   return { items, subtotal: subtotal.toFixed(2), tax: null, total: null };
+}
+
+export function countUnavailableLines(cart) {
+  return cart.items.filter((line) => !line.isAvailable).length;
 }
 
 /** True when `lines` has each of `expectedLines` at its quantity. */

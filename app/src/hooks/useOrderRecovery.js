@@ -1,0 +1,20 @@
+import { useServices } from '../context/ServicesContext';
+import { fetchOrders } from '../services/api/orders';
+import { useIdempotencyRecovery } from './useIdempotentRequest';
+import { useOrderCompletion } from './useOrderCompletion';
+import { invalidateOrders } from './useOrders';
+
+/** Opens an order that was placed although its response never arrived. */
+export function useOrderRecovery() {
+  const { apiClient, queryClient } = useServices();
+  const completeOrder = useOrderCompletion();
+
+  useIdempotencyRecovery({
+    kind: 'order',
+    fetchPage: (filter) => fetchOrders(apiClient, filter),
+    onRecovered(order) {
+      invalidateOrders(queryClient);
+      completeOrder({ order, isAlreadyPlaced: true });
+    },
+  });
+}
