@@ -7,17 +7,22 @@ const KEEP_ALIVE_TIMEOUT_MS = 65000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 const SHUTDOWN_TIMEOUT_MS = 25000;
 
-async function startHttpServer(app, { port, listenAddress }) {
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+/** `variableName` is the environment variable that sets `port`, for the error message. */
+async function listenOnPort(server, { port, listenAddress, variableName }) {
   try {
     await once(server.listen(port, listenAddress), 'listening');
   } catch (error) {
     throw new StartupError(
       error.code === 'EADDRINUSE'
-        ? `Port ${port} is in use. Stop the program that uses it, or set PORT to another port.`
-        : `Check PORT and LISTEN_ADDRESS: ${error.message}`,
+        ? `Port ${port} is in use. Stop the program that uses it, or set ${variableName} to another port.`
+        : `Cannot listen on ${variableName} ${port}: ${error.message}`,
     );
   }
+}
+
+async function startHttpServer(app, { port, listenAddress }) {
+  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  await listenOnPort(server, { port, listenAddress, variableName: 'PORT' });
   return server;
 }
 
@@ -43,4 +48,4 @@ async function waitForShutdownSignal(logger) {
   }, SHUTDOWN_TIMEOUT_MS).unref();
 }
 
-module.exports = { startHttpServer, drainHttpServer, waitForShutdownSignal };
+module.exports = { listenOnPort, startHttpServer, drainHttpServer, waitForShutdownSignal };

@@ -1,7 +1,8 @@
 const { renderOrderPush } = require('../templates/push-messages');
 const { deliverPush } = require('./push-delivery');
 
-async function sendOrderPush(context, { pushTokenId, orderId, status }, job) {
+async function sendOrderPush(context, payload) {
+  const { pushTokenId, orderId, status } = payload;
   // The phone may have signed out or moved to another account since the job was enqueued.
   const { rows } = await context.pool.query(
     `SELECT token, platform, user_id AS "userId", number
@@ -13,7 +14,8 @@ async function sendOrderPush(context, { pushTokenId, orderId, status }, job) {
   );
   if (rows.length === 0) return;
   const { number, ...recipient } = rows[0];
-  await deliverPush(context, job, recipient, renderOrderPush({ orderId, number, status }));
+  const message = renderOrderPush({ orderId, number, status });
+  await deliverPush(context, { taskName: 'send_order_push', payload, recipient, message });
 }
 
 module.exports = { sendOrderPush };

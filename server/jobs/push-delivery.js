@@ -27,9 +27,12 @@ async function attemptPush(pushClients, { platform, token }, message) {
   }
 }
 
-/** Sends `message` to one phone, then deletes its token, retries or records a failure as needed. */
-async function deliverPush({ pool, pushClients }, job, recipient, message) {
-  const { pushTokenId, attemptCount = 1 } = job.payload;
+/**
+ * Sends `message` to one phone. If that fails, it deletes the token, enqueues `taskName` with
+ * `payload` again, or records the failure.
+ */
+async function deliverPush({ pool, pushClients }, { taskName, payload, recipient, message }) {
+  const { pushTokenId, attemptCount = 1 } = payload;
   const { outcome, reason, retryAfterSeconds } = await attemptPush(pushClients, recipient, message);
   if (outcome === 'sent') return;
 
@@ -40,8 +43,8 @@ async function deliverPush({ pool, pushClients }, job, recipient, message) {
     await pool.query(
       'SELECT graphile_worker.add_job($1, $2, run_at => now() + make_interval(secs => $3))',
       [
-        job.task_identifier,
-        { ...job.payload, attemptCount: attemptCount + 1 },
+        taskName,
+        { ...payload, attemptCount: attemptCount + 1 },
         retryAfterSeconds ?? FIRST_BACKOFF_SECONDS * 2 ** (attemptCount - 1),
       ],
     );

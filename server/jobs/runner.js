@@ -4,22 +4,30 @@ const { Logger, run } = require('graphile-worker');
 const { getErrorReason } = require('../utils/error-reason');
 
 const RESTART_DELAY_MS = 1000;
-// Without batching, a failure to record a job's result is an unhandled rejection that ends the
-// process. With it, the runner shuts down.
-const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+// A shutdown while graphile-worker's LISTEN statement is still failing releases that connection
+// twice, which ends the process.
+const SHUTDOWN_DELAY_MS = 500;
 
-/** Forwards problems only: graphile-worker logs every completed job at the info level. */
-function createQueueLogger(logger) {
-  return new Logger(() => (level, message) => {
-    if (level === 'error' || level === 'warning') logger.error(message);
-  });
+function createRunnerOptions({ pool, logger }) {
+  return {
+    pgPool: pool,
+    noHandleSignals: true,
+    // graphile-worker logs every completed job at the info level.
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error' || level === 'warning') logger.error(message);
+    }),
+    // Without batching, a failure to record a job's result is an unhandled rejection that ends the
+    // process. With it, only the runner shuts down.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
 }
 
 /**
- * Runs graphile-worker with `runnerOptions` until `stop()`, which waits for the running jobs.
- * A runner does not recover from every database error, so it is replaced after each.
+ * Runs graphile-worker with `taskOptions` until `stop()`, which waits for the running jobs.
+ * A runner stops when it cannot record a result, and never fetches a job if its first fetch failed,
+ * so it is replaced after any database error.
  */
-function startRunner({ pool, logger, ...runnerOptions }) {
+function startRunner({ pool, logger, ...taskOptions }) {
   let isStopping = false;
   let workerPool;
 
@@ -28,15 +36,11 @@ function startRunner({ pool, logger, ...runnerOptions }) {
     events.once('pool:create', (event) => {
       workerPool = event.workerPool;
     });
-    events.once('worker:getJob:error', () => workerPool.gracefulShutdown());
-    const runner = await run({
-      ...runnerOptions,
-      events,
-      pgPool: pool,
-      logger: createQueueLogger(logger),
-      noHandleSignals: true,
-      preset: PRESET,
+    events.once('worker:getJob:error', async ({ worker }) => {
+      await setTimeout(SHUTDOWN_DELAY_MS);
+      worker.workerPool.gracefulShutdown();
     });
+    const runner = await run({ ...createRunnerOptions({ pool, logger }), ...taskOptions, events });
     await (isStopping ? runner.stop() : runner.promise);
   }
 
@@ -65,4 +69,4 @@ function startRunner({ pool, logger, ...runnerOptions }) {
   };
 }
 
-module.exports = { createQueueLogger, startRunner };
+module.exports = { createRunnerOptions, startRunner };

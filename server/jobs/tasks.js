@@ -1,4 +1,8 @@
-const { fanOutAnnouncement, sendAnnouncementPush } = require('./announcement-push');
+const {
+  fanOutAnnouncement,
+  sendAnnouncementBatch,
+  sendAnnouncementPush,
+} = require('./announcement-push');
 const { pruneExpiredRows, unlockAbandonedJobs } = require('./maintenance');
 const { sendOrderPush } = require('./order-push');
 const { sendPasswordMail } = require('./password-mail');
@@ -8,6 +12,7 @@ const TASKS = {
   send_password_mail: sendPasswordMail,
   send_order_push: sendOrderPush,
   fan_out_announcement: fanOutAnnouncement,
+  send_announcement_batch: sendAnnouncementBatch,
   send_announcement_push: sendAnnouncementPush,
   prune_expired_rows: pruneExpiredRows,
   unlock_abandoned_jobs: unlockAbandonedJobs,

@@ -3,7 +3,7 @@ const { createPool } = require('../config/database');
 const { startRunner } = require('./runner');
 const { createTaskList } = require('./tasks');
 
-// The long timeouts are for an announcement's fan-out: one statement that adds a job per phone.
+// The long timeouts are for an announcement's fan-out: one statement that reads every phone.
 const POOL_OPTIONS = { max: 8, statement_timeout: 60000, query_timeout: 61000 };
 const CRON_ITEMS = parseCronItems([
   { task: 'unlock_abandoned_jobs', match: '* * * * *' },
@@ -17,14 +17,19 @@ const CRON_ITEMS = parseCronItems([
 function startWorker({ config, logger, mailClient, pushClients }) {
   const pool = createPool({ databaseUrl: config.databaseUrl, logger, ...POOL_OPTIONS });
   const context = { pool, config, mailClient, pushClients };
-  const { send_announcement_push, send_password_mail, ...otherTasks } = createTaskList(context);
+  const { send_announcement_batch, send_announcement_push, send_password_mail, ...otherTasks } =
+    createTaskList(context);
 
   // Separate runners keep a large announcement or a slow mail server from delaying other jobs.
   const runners = [
-    { taskList: { send_announcement_push }, concurrency: 8, parsedCronItems: [] },
+    {
+      taskList: { send_announcement_batch, send_announcement_push },
+      concurrency: 2,
+      parsedCronItems: [],
+    },
     { taskList: { send_password_mail }, concurrency: 2, parsedCronItems: [] },
     { taskList: otherTasks, concurrency: 4, parsedCronItems: CRON_ITEMS },
-  ].map((runnerOptions) => startRunner({ pool, logger, ...runnerOptions }));
+  ].map((taskOptions) => startRunner({ pool, logger, ...taskOptions }));
 
   return {
     async stop() {

@@ -32,7 +32,7 @@ function renderFormPage({ token, email, errorMessage }) {
   return renderPage({
     title: 'Choose a password',
     content: `
-      <p>For <strong>${escapeHtml(email)}</strong></p>
+      <p>${escapeHtml(email)}</p>
       <form method="post" action="reset" class="${errorMessage ? 'invalid' : ''}">
         <input type="hidden" name="token" value="${escapeHtml(token)}">
         <input hidden autocomplete="username" value="${escapeHtml(email)}">

@@ -1,11 +1,11 @@
 const { createAccount, createOrder, createUniqueText, insertRow } = require('./factories');
 
 /** Creates a session of `account` with a push token, and returns the push_tokens row. */
-async function createPhone(pool, account, { platform = 'android', expiresAt = 'infinity' } = {}) {
+async function createPhone(pool, account, { platform = 'android' } = {}) {
   const session = await insertRow(pool, 'sessions', {
     userId: account.authUid,
     refreshTokenHash: createUniqueText('hash'),
-    expiresAt,
+    expiresAt: 'infinity',
   });
   const token = createUniqueText('device');
   return insertRow(pool, 'push_tokens', { sessionId: session.id, token, platform });
