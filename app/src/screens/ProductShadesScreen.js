@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
+import ProductShadesHeader from '../components/shades/ProductShadesHeader';
 import ShadeBrowser from '../components/shades/ShadeBrowser';
-import StackHeader from '../components/StackHeader';
 import { useProducts } from '../hooks/useProducts';
 import { useProductShades } from '../hooks/useProductShades';
 import { addRecentShade } from '../store/recentShadesSlice';
@@ -29,7 +29,7 @@ export default function ProductShadesScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<StackHeader title={product?.name ?? 'Choose a shade'} caption={product?.baseName} />}
+      header={<ProductShadesHeader product={product} />}
       offlineMessage="Connect to tint this product."
     >
       <ShadeBrowser

@@ -88,7 +88,7 @@ export default function ShadeDetailScreen({ navigation, route }) {
                 tone="accent"
                 icon="flask-outline"
                 title="Formula not available"
-                message="This shade can't be tinted in any product at the moment."
+                message="No product can be tinted to this shade."
               />
             )}
             <RelatedShades shade={shade} onSchemePress={openVisualize} />

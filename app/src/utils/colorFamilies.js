@@ -14,18 +14,25 @@ const COLOR_FAMILIES = [
   { value: 'white', title: 'Whites', dotHex: '#FBFAF6' },
 ];
 
-/** Returns the `value` of a colour family. The boundaries are in OKLCH. */
-export function getColorFamily(hex) {
-  const { l: lightness, c: chroma, h: hue } = convertHexToOklch(hex);
-  const isWarm = hue >= 40 && hue < 110;
+function getWarmFamily({ l: lightness, c: chroma, h: hue }) {
+  const isOlive = hue >= 100 && lightness < 0.72;
+  if (isOlive) return 'green';
+  if (lightness < 0.55 || (lightness < 0.72 && chroma < 0.09)) return 'brown';
+  return hue < 75 ? 'orange' : 'yellow';
+}
+
+function getColorFamily(hex) {
+  const color = convertHexToOklch(hex);
+  const { l: lightness, c: chroma, h: hue } = color;
+  const isWarm = hue >= 40 && hue < 112;
   // A weak warm tint reads as beige or cream, while an equally weak cool tint still reads as a hue.
   if (chroma < (isWarm ? 0.035 : 0.016)) return lightness >= 0.92 ? 'white' : 'neutral';
-  if (isWarm && (lightness < 0.55 || (lightness < 0.72 && chroma < 0.09))) return 'brown';
-  if (isWarm) return hue < 75 ? 'orange' : 'yellow';
-  if (hue >= 110 && hue < 200) return 'green';
+  if (isWarm) return getWarmFamily(color);
+  if (hue >= 112 && hue < 200) return 'green';
   if (hue >= 200 && hue < 282) return 'blue';
   if (hue >= 282 && hue < 340) return 'purple';
-  return lightness >= 0.68 ? 'pink' : 'red';
+  if (lightness >= 0.68) return 'pink';
+  return hue >= 340 && hue < 352 ? 'purple' : 'red';
 }
 
 export const colorFamilyIndex = createShadeIndex((shade) => getColorFamily(shade.hex));

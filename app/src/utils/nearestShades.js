@@ -12,6 +12,9 @@ const MAX_WEIGHT_PER_CHROMA = 0.045 * 1.5;
 // |R_T| <= 2 * sin(60°), so the rotation term leaves this fraction of the chroma and hue terms.
 const MIN_ROTATION_FACTOR = 1 - Math.sin(Math.PI / 3);
 
+// Neighbouring shades are alike, so a strided scan finds close matches, and tight bounds, sooner.
+const SCAN_STRIDE = 101;
+
 const CLOSENESS_LEVELS = [
   { maxDifference: 0, title: 'Exact match' },
   { maxDifference: 2, title: 'Very close' },
@@ -35,25 +38,35 @@ function calculateLowerBound(first, second) {
   return Math.sqrt(deltaL * deltaL + MIN_ROTATION_FACTOR * (deltaA * deltaA + deltaB * deltaB));
 }
 
+function compareMatches(first, second) {
+  return first.difference - second.difference || first.index - second.index;
+}
+
 /**
  * Returns `{ shade, difference }` for the `count` eligible shades nearest to `color` (a hex or a
  * culori colour) by CIEDE2000, nearest first. Ties keep the order of `shades`.
  */
 export function findNearestShades(shades, color, { count, isEligible = () => true }) {
   const target = createLabEntry(convertToLab(color));
+  const entries = labIndex.getEntries(shades);
   let matches = [];
   let maxDifference = Infinity;
 
-  labIndex.getEntries(shades).forEach((entry, index) => {
-    if (calculateLowerBound(target, entry) >= maxDifference || !isEligible(shades[index])) return;
-    const difference = measureDifference(target.lab, entry.lab);
-    if (difference >= maxDifference) return;
-    matches = [...matches, { shade: shades[index], difference }]
-      .sort((first, second) => first.difference - second.difference)
-      .slice(0, count);
-    if (matches.length === count) maxDifference = matches[count - 1].difference;
-  });
-  return matches;
+  for (let startIndex = 0; startIndex < SCAN_STRIDE; startIndex += 1) {
+    for (let index = startIndex; index < entries.length; index += SCAN_STRIDE) {
+      // Two lower bounds, the cheaper one first, reject nearly every shade.
+      const entry = entries[index];
+      if (Math.abs(target.lab.l - entry.lab.l) > maxDifference * MAX_LIGHTNESS_WEIGHT) continue;
+      if (calculateLowerBound(target, entry) > maxDifference || !isEligible(shades[index]))
+        continue;
+
+      const difference = measureDifference(target.lab, entry.lab);
+      if (difference > maxDifference) continue;
+      matches = [...matches, { index, difference }].sort(compareMatches).slice(0, count);
+      if (matches.length === count) maxDifference = matches[count - 1].difference;
+    }
+  }
+  return matches.map(({ index, difference }) => ({ shade: shades[index], difference }));
 }
 
 /** The user's wording of a CIEDE2000 difference. */

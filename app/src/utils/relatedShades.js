@@ -1,11 +1,11 @@
 import { convertHexToLab } from './colorSpaces';
 import { findNearestShades } from './nearestShades';
 
-const SIMILAR_SHADE_COUNT = 5;
+const SIMILAR_SHADE_COUNT = 6;
 
 // Lightness and chroma are in CIELAB units.
 const MIN_PALE_WALL_LIGHTNESS = 84;
-const LIGHT_TRIM_TONE = { lightness: 93, maxChroma: 7 };
+const LIGHT_TRIM_TONE = { lightness: 93, maxChroma: 5 };
 const DEEP_TRIM_TONE = { lightness: 62, maxChroma: 22 };
 const CEILING_TONE = { lightness: 98, maxChroma: 2 };
 

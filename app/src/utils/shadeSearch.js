@@ -34,8 +34,9 @@ function findTextMatches(shades, searchKey) {
 }
 
 /**
- * Returns the shades whose code or name contains `text`, best match first. If `text` is also a hex
- * colour, the nearest other shades follow, each with its `closeness`.
+ * Returns the shades whose code or name contains `text`, best match first. If there are none and
+ * `text` is a hex colour, returns the nearest shades, each with its `closeness`. So a code such as
+ * "EC-1001" finds its shade, and "#EC1001" finds reds.
  */
 export function searchShades(shades, text) {
   const searchKey = normalizeSearchText(text);
@@ -43,11 +44,9 @@ export function searchShades(shades, text) {
 
   const textMatches = findTextMatches(shades, searchKey);
   const hex = parseHexSearch(text);
-  if (!hex) return textMatches;
+  if (textMatches.length > 0 || !hex) return textMatches;
 
-  const colorMatches = findNearestShades(shades, hex, {
-    count: NEAREST_SHADE_COUNT,
-    isEligible: (shade) => !textMatches.includes(shade),
-  }).map(({ shade, difference }) => ({ ...shade, closeness: describeCloseness(difference) }));
-  return textMatches.concat(colorMatches);
+  return findNearestShades(shades, hex, { count: NEAREST_SHADE_COUNT }).map(
+    ({ shade, difference }) => ({ ...shade, closeness: describeCloseness(difference) }),
+  );
 }

@@ -1,17 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
-import { ZONES, ZONE_LABELS } from '../../constants/zones';
-import { joinDetails } from '../../utils/format';
+import { spacing } from '../../constants/theme';
 import { buildCoordinatedScheme } from '../../utils/relatedShades';
-import { describeShades, getZoneHexes } from '../../utils/schemes';
-import AppText from '../AppText';
+import { EMPTY_SCHEME, describeShades } from '../../utils/schemes';
 import Card from '../Card';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
-import RoomDrawing from '../rooms/RoomDrawing';
 import Section from '../Section';
-import Swatch from '../Swatch';
+import SchemeSummary from '../visualize/SchemeSummary';
 
 /** A room with `shade` on its walls and a matching trim and ceiling, which `onPress` receives. */
 export default function CoordinatedScheme({ shades, shade, onPress }) {
@@ -25,27 +21,8 @@ export default function CoordinatedScheme({ shades, shade, onPress }) {
         label={`See it in a room: ${describeShades(shadesByZone)}`}
         onPress={() => onPress(shadesByZone)}
       >
-        <View style={styles.preview}>
-          <RoomDrawing
-            zoneHexes={getZoneHexes(shadesByZone)}
-            cropAspectRatio={1}
-            style={styles.room}
-          />
-          <View style={styles.zones}>
-            {ZONES.map((zone) => (
-              <View key={zone} style={styles.zone}>
-                <Swatch hex={shadesByZone[zone].hex} size={32} radius={radii.tag} />
-                <View style={styles.zoneText}>
-                  <AppText variant="captionStrong" numberOfLines={2}>
-                    {shadesByZone[zone].name}
-                  </AppText>
-                  <AppText variant="small" color="textMuted">
-                    {joinDetails(ZONE_LABELS[zone], shadesByZone[zone].code)}
-                  </AppText>
-                </View>
-              </View>
-            ))}
-          </View>
+        <View style={styles.summary}>
+          <SchemeSummary scheme={{ ...EMPTY_SCHEME, shadesByZone }} />
         </View>
         <ListRow
           title="See it in a room"
@@ -58,9 +35,5 @@ export default function CoordinatedScheme({ shades, shade, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  room: { width: '40%', borderRadius: radii.input },
-  zones: { flex: 1, gap: spacing.sm },
-  zone: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  zoneText: { flex: 1 },
+  summary: { padding: spacing.md },
 });

@@ -3,7 +3,7 @@ import EmptyState from '../EmptyState';
 function getAdvice({ searchText, hasFamilyFilter }) {
   if (searchText.trim().startsWith('#')) return 'A hex value has six characters, like #A9C7BF.';
   if (hasFamilyFilter) return 'It may be in another colour family.';
-  return 'Check the code or name, or type a hex value like #A9C7BF for the nearest shades.';
+  return 'Check the code or name, or try a hex value like #A9C7BF.';
 }
 
 /** The empty result of a search. `onFamilyClear` is given while a colour family is selected. */

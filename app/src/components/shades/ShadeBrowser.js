@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useShadeSearch } from '../../hooks/useShadeSearch';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { filterByColorFamily } from '../../utils/colorFamilies';
 import QueryContent from '../QueryContent';
 import ScrollContent from '../ScrollContent';
@@ -12,9 +14,9 @@ import ShadeGridSkeleton from './ShadeGridSkeleton';
 
 /**
  * A search field, colour-family chips and a grid over a query's shades, with every state. `empty`
- * replaces them when the query has no shades.
+ * replaces them when the query has no shades. Other props go to ShadeGrid.
  */
-export default function ShadeBrowser({ query, empty, selectedShadeId, onShadePress }) {
+export default function ShadeBrowser({ query, empty, ...gridProps }) {
   const [searchText, setSearchText] = useState('');
   const [family, setFamily] = useState(null);
   const shades = query.data;
@@ -23,6 +25,8 @@ export default function ShadeBrowser({ query, empty, selectedShadeId, onShadePre
     [shades, family],
   );
   const results = useShadeSearch(familyShades, searchText);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasRoomForChips = !(useWindowSize().isShort && isKeyboardOpen);
 
   if (shades?.length === 0) return <ScrollContent refetch={query.refetch}>{empty}</ScrollContent>;
   return (
@@ -33,7 +37,9 @@ export default function ShadeBrowser({ query, empty, selectedShadeId, onShadePre
           value={searchText}
           onChangeText={setSearchText}
         />
-        {shades && <ColorFamilyChips shades={shades} value={family} onChange={setFamily} />}
+        {shades && hasRoomForChips && (
+          <ColorFamilyChips shades={shades} value={family} onChange={setFamily} />
+        )}
       </Toolbar>
       <QueryContent query={query} subject="the shades" skeleton={<ShadeGridSkeleton />}>
         {() => (
@@ -41,8 +47,6 @@ export default function ShadeBrowser({ query, empty, selectedShadeId, onShadePre
             shades={results}
             searchText={searchText}
             family={family}
-            selectedShadeId={selectedShadeId}
-            onShadePress={onShadePress}
             refetch={query.refetch}
             empty={
               <NoShadeResults
@@ -51,6 +55,7 @@ export default function ShadeBrowser({ query, empty, selectedShadeId, onShadePre
                 onFamilyClear={family && (() => setFamily(null))}
               />
             }
+            {...gridProps}
           />
         )}
       </QueryContent>

@@ -12,22 +12,13 @@ const MIN_THREE_COLUMN_WIDTH = 300;
  * A virtualized grid of shades: the results for `searchText` in the colour `family`, if given.
  * Other props go to List.
  */
-export default function ShadeGrid({
-  shades,
-  searchText = '',
-  family,
-  selectedShadeId,
-  onShadePress,
-  ...listProps
-}) {
+export default function ShadeGrid({ shades, searchText = '', family, onShadePress, ...listProps }) {
   const listRef = useRef(null);
   const { width, fontScale } = useWindowDimensions();
-  const hex = parseHexSearch(searchText);
+  const isHexSearch = Boolean(shades[0]?.closeness);
   const renderShade = useCallback(
-    (shade) => (
-      <ShadeTile shade={shade} isSelected={shade.id === selectedShadeId} onPress={onShadePress} />
-    ),
-    [selectedShadeId, onShadePress],
+    (shade) => <ShadeTile shade={shade} onPress={onShadePress} />,
+    [onShadePress],
   );
 
   // The best match is first, and a list keeps its scroll offset when its items change.
@@ -42,7 +33,7 @@ export default function ShadeGrid({
       renderItem={renderShade}
       columnCount={width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3}
       gap={TILE_GAP}
-      header={hex && <HexSearchHeader hex={hex} />}
+      header={isHexSearch && <HexSearchHeader hex={parseHexSearch(searchText)} />}
       {...listProps}
     />
   );

@@ -1,25 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
-import { getContrastingColor } from '../../utils/contrast';
 import AppText from '../AppText';
 import Card from '../Card';
-import Icon from '../Icon';
 
 export const TILE_SWATCH_HEIGHT = 84;
 
 /** A cell of a shade grid. `onPress` receives the shade. A hex search adds `shade.closeness`. */
-export default function ShadeTile({ shade, isSelected, onPress }) {
+export default function ShadeTile({ shade, onPress }) {
   const { name, code, hex, closeness } = shade;
   return (
     <Card
       label={[name, code, closeness].filter(Boolean).join(', ')}
-      aria-selected={isSelected}
       onPress={() => onPress(shade)}
       style={styles.tile}
     >
-      <View style={[styles.swatch, { backgroundColor: hex }]}>
-        {isSelected && <Icon name="checkmark-circle" size={24} color={getContrastingColor(hex)} />}
-      </View>
+      <View style={[styles.swatch, { backgroundColor: hex }]} />
       <View style={styles.text}>
         <AppText variant="captionStrong" numberOfLines={2}>
           {name}
@@ -41,11 +36,9 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: radii.button },
   swatch: {
     height: TILE_SWATCH_HEIGHT,
-    alignItems: 'flex-end',
-    padding: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.swatchOutline,
   },
-  text: { padding: spacing.sm },
-  closeness: { marginTop: spacing.xs },
+  text: { flexGrow: 1, padding: spacing.sm },
+  closeness: { marginTop: 'auto', paddingTop: spacing.xs },
 });
