@@ -7,7 +7,11 @@ const {
   assertInvalidFields,
   assertStatusCounts,
 } = require('../support/assertions');
-const { runConcurrently } = require('../support/concurrency');
+const {
+  beginOperatorTransaction,
+  commitWhenBlocked,
+  runConcurrently,
+} = require('../support/concurrency');
 const { createSignedInClient, setUpTestContext, signIn } = require('../support/context');
 const { prepareOrder } = require('../support/dealer-actions');
 const { readRow, updateRow } = require('../support/factories');
@@ -196,6 +200,20 @@ describe('PUT /me/push-token', () => {
 
     const result = await context.pool.query("SELECT FROM push_tokens WHERE token = 'signed-out'");
     assert.equal(result.rowCount, 0);
+  });
+
+  test('is refused when its session is revoked while it runs', async (t) => {
+    const client = await createSignedInClient(context);
+    const transaction = await beginOperatorTransaction(t, context);
+    await transaction.query('DELETE FROM sessions WHERE user_id = $1', [client.account.authUid]);
+
+    const response = await commitWhenBlocked(
+      context.pool,
+      transaction,
+      putPushToken(client, 'late'),
+    );
+
+    assertApiError(response, 401, 'unauthorized');
   });
 
   test('refuses an unknown platform', async () => {

@@ -128,6 +128,14 @@ describe('GET /orders/:id', () => {
     assertFields(response.body.data.lines[0], { shadeCode: null, formulaSnapshot: null });
   });
 
+  test('opens after the operator deletes its timeline', async () => {
+    const { client, order } = await prepareOrder(context);
+
+    await context.pool.query('DELETE FROM order_events WHERE order_id = $1', [order.id]);
+
+    assertFields(await client.getData(`/orders/${order.id}`), { events: [] });
+  });
+
   test('is unchanged by edits to the catalogue and the address', async () => {
     const { pool } = context;
     const { client, selection, checkout, order } = await prepareOrder(context);

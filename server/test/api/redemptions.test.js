@@ -42,9 +42,9 @@ async function getLatestRedemption(client) {
 
 test('GET /gifts lists gifts in stock first, cheapest first', async () => {
   const { client, gift: soldOutGift } = await prepareGift({ pointsCost: 1, stock: 0 });
-  const dearGift = await createGift(context.pool, { pointsCost: 900 });
+  const expensiveGift = await createGift(context.pool, { pointsCost: 900 });
   const cheapGift = await createGift(context.pool, { pointsCost: 100 });
-  const expectedIds = [cheapGift.id, dearGift.id, soldOutGift.id];
+  const expectedIds = [cheapGift.id, expensiveGift.id, soldOutGift.id];
 
   const gifts = (await client.getData('/gifts')).filter(({ id }) => expectedIds.includes(id));
 
