@@ -7,6 +7,7 @@ const { ImportError } = require('./errors');
 const MAX_FILE_MEGABYTES = 200;
 const MAX_ROW_COUNT = 2_000_000;
 const CHUNK_BYTES = 256 * 1024;
+const MAX_CHUNKS_PER_ROW = 4;
 const SAVE_ADVICE = 'In the spreadsheet, choose Save As and then "CSV UTF-8".';
 const SPLIT_ADVICE = 'Split it, and keep all the rows of a formula in the same file.';
 
@@ -56,10 +57,25 @@ function createResultStream(filePath, delimiter) {
   return results;
 }
 
-/** Yields arrays of `{ rowNumber, cells, hasQuoteError }`, numbered as a spreadsheet shows them. */
-async function* readRowBatches(filePath, delimiter) {
+/** Returns the text of the file's first chunk. */
+async function readFileStart(filePath) {
+  for await (const text of normalizeLineEndings(decodeFile(filePath))) return text;
+  return '';
+}
+
+/**
+ * Yields the rows below the header in arrays of `{ rowNumber, cells, hasQuoteError }`. Rows are
+ * numbered as a spreadsheet shows them.
+ */
+async function* readRowBatches(filePath, header) {
   let rowCount = 0;
-  for await (const { data, errors } of createResultStream(filePath, delimiter)) {
+  let pendingChunkCount = 0;
+  for await (const { data, errors } of createResultStream(filePath, header.delimiter)) {
+    // An unfinished row is parsed again with every chunk, which takes quadratic time without a limit.
+    pendingChunkCount = data.length === 0 ? pendingChunkCount + 1 : 0;
+    if (pendingChunkCount > MAX_CHUNKS_PER_ROW) {
+      throw new ImportError(`Row ${rowCount + 1} does not end. A quotation mark may be unclosed.`);
+    }
     const errorIndexes = new Set(errors.map((error) => error.row));
     const rows = data.map((cells, index) => ({
       rowNumber: rowCount + index + 1,
@@ -70,15 +86,8 @@ async function* readRowBatches(filePath, delimiter) {
     if (rowCount > MAX_ROW_COUNT) {
       throw new ImportError(`The file has more than ${MAX_ROW_COUNT} rows. ${SPLIT_ADVICE}`);
     }
-    if (rows.length > 0) yield rows;
-  }
-}
-
-/** Yields the batches without the header and the rows above it. */
-async function* readDataRowBatches(filePath, header) {
-  for await (const rows of readRowBatches(filePath, header.delimiter)) {
     yield rows.filter((row) => row.rowNumber > header.rowNumber);
   }
 }
 
-module.exports = { SAVE_ADVICE, assertImportableFile, readRowBatches, readDataRowBatches };
+module.exports = { SAVE_ADVICE, assertImportableFile, readFileStart, readRowBatches };

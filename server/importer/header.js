@@ -1,5 +1,6 @@
+const Papa = require('papaparse');
 const { cleanCell } = require('./cell-text');
-const { SAVE_ADVICE, readRowBatches } = require('./csv-reader');
+const { SAVE_ADVICE, readFileStart } = require('./csv-reader');
 const { ImportError } = require('./errors');
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -19,15 +20,15 @@ function findColumn(kind, heading) {
 
 // A title and decimal commas both mislead a guess from delimiter counts, so the header is the row
 // that names the most columns under any delimiter.
-async function findHeaderRow(filePath, kind) {
+function findHeaderRow(text, kind) {
   let bestRow = { matchCount: 0 };
   for (const delimiter of DELIMITERS) {
-    for await (const rows of readRowBatches(filePath, delimiter)) {
-      for (const row of rows.filter(({ rowNumber }) => rowNumber <= MAX_HEADER_ROW_NUMBER)) {
-        const matchCount = row.cells.filter((cell) => findColumn(kind, cell)).length;
-        if (matchCount > bestRow.matchCount) bestRow = { ...row, delimiter, matchCount };
+    const { data } = Papa.parse(text, { delimiter, newline: '\n', preview: MAX_HEADER_ROW_NUMBER });
+    for (const [index, cells] of data.entries()) {
+      const matchCount = cells.filter((cell) => findColumn(kind, cell)).length;
+      if (matchCount > bestRow.matchCount) {
+        bestRow = { cells, rowNumber: index + 1, delimiter, matchCount };
       }
-      if (rows.at(-1).rowNumber >= MAX_HEADER_ROW_NUMBER) break;
     }
   }
   return bestRow;
@@ -68,7 +69,7 @@ function describeColumns(kind) {
 
 /** Returns `{ delimiter, rowNumber, fields }`, with one `{ heading, column }` per header cell. */
 async function readHeader(filePath, kind) {
-  const { cells, delimiter, rowNumber } = await findHeaderRow(filePath, kind);
+  const { cells, delimiter, rowNumber } = findHeaderRow(await readFileStart(filePath), kind);
   if (!cells) {
     throw new ImportError(
       `The first ${MAX_HEADER_ROW_NUMBER} rows have no header. ${describeColumns(kind)}`,

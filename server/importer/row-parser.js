@@ -1,6 +1,6 @@
 const { cleanCell, createSpellingResolver } = require('./cell-text');
 const { listCurrencyUnits } = require('./cell-types');
-const { readDataRowBatches } = require('./csv-reader');
+const { readRowBatches } = require('./csv-reader');
 const { CellError } = require('./errors');
 const { listValidSeparators } = require('./numbers');
 
@@ -10,7 +10,7 @@ async function findDecimalSeparator(filePath, header) {
     column?.type.isNumber ? [index] : [],
   );
   const usedSeparators = new Set();
-  for await (const rows of readDataRowBatches(filePath, header)) {
+  for await (const rows of readRowBatches(filePath, header)) {
     for (const cell of rows.flatMap(({ cells }) => indexes.map((index) => cells[index]))) {
       const separators = listValidSeparators(cleanCell(cell));
       if (separators.length === 1) usedSeparators.add(separators[0]);

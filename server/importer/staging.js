@@ -1,7 +1,7 @@
 const { pipeline } = require('node:stream/promises');
 const Papa = require('papaparse');
 const { from: copyFrom } = require('pg-copy-streams');
-const { readDataRowBatches } = require('./csv-reader');
+const { readRowBatches } = require('./csv-reader');
 const { MAX_LISTED_ERROR_COUNT } = require('./errors');
 
 /**
@@ -14,7 +14,7 @@ async function stageRows(client, { kind, filePath, header, parseRow, onProgress 
   const result = { rowCount: 0, errors: [], errorCount: 0 };
 
   async function* generateCsv() {
-    for await (const batch of readDataRowBatches(filePath, header)) {
+    for await (const batch of readRowBatches(filePath, header)) {
       const rows = batch.map(parseRow).filter(Boolean);
       const batchErrors = rows.flatMap((row) => row.errors);
       result.rowCount += rows.length;

@@ -115,6 +115,11 @@ describe('unreadable files', () => {
     ],
     ['an empty file', '', /no header\. The columns are: colorant_code, name/],
     ['a header without rows', HEADER, /no rows below its header/],
+    [
+      'an unclosed quote in a large file',
+      `${HEADER}\nA,"Blue,2\n${'B,Red,3\n'.repeat(200000)}`,
+      /Row 2 does not end/,
+    ],
     ['an unclosed quote', `${HEADER}\nA,"Blue,2\nB,Red,3`, /Row 2: A quotation mark/],
     ['an unquoted decimal comma', `${HEADER}\nA,Blue,2,5`, /Row 2, column 4, value "5": .* quotes/],
   ]) {
