@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
@@ -22,9 +22,7 @@ function encodeShade({ id, code, name, hex, hasFormula }) {
 const decodeShades = weakMapMemoize(({ fanDeckId, rows }) =>
   rows.map(([id, code, name, hex, hasFormula]) => ({ id, fanDeckId, code, name, hex, hasFormula })),
 );
-const mergeDecks = weakMapMemoize((...decks) =>
-  [].concat(...decks.map((deck) => decodeShades(deck))),
-);
+const mergeDecks = lruMemoize((...decks) => [].concat(...decks.map((deck) => decodeShades(deck))));
 const mapShadesById = weakMapMemoize(
   (shades) => new Map(shades?.map((shade) => [shade.id, shade])),
 );
