@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchOrders } from '../services/api/orders';
-import { useIdempotencyRecovery } from './useIdempotentRequest';
+import { useCartQuery } from './useCart';
+import { invalidateIdempotencyLookups, useIdempotencyRecovery } from './useIdempotentRequest';
 import { useOrderCompletion } from './useOrderCompletion';
 import { invalidateOrders } from './useOrders';
 
@@ -8,6 +10,12 @@ import { invalidateOrders } from './useOrders';
 export function useOrderRecovery() {
   const { apiClient, queryClient } = useServices();
   const completeOrder = useOrderCompletion();
+  const cartVersion = useCartQuery().data?.version;
+
+  // An order empties the cart, so a new version is the moment to repeat a lookup that found nothing.
+  useEffect(() => {
+    invalidateIdempotencyLookups(queryClient);
+  }, [cartVersion, queryClient]);
 
   useIdempotencyRecovery({
     kind: 'order',
