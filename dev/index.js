@@ -25,5 +25,7 @@ const services = {
   pushService: createFakePushService(),
 };
 forwardServerPushes(services);
+// Browser tests and the debugger's console emit notifications through it.
+globalThis.pushService = services.pushService;
 
 registerRootComponent(() => <App services={services} />);

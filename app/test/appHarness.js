@@ -1,6 +1,6 @@
 // Importing this module gives a test file a mock server and, for each test, a new phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, timeoutManager } from '@tanstack/react-query';
+import { QueryClientProvider, focusManager, timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakePushService } from '../../dev/fakes/fakePushService';
@@ -129,4 +129,10 @@ export async function readStoredText() {
 
 export function waitUntilStored(text) {
   return waitFor(async () => expect(await readStoredText()).toContain(text));
+}
+
+/** Waits until no query is fetching, so that a later refetch cannot reuse a request in flight. */
+export function waitUntilIdle() {
+  const queryClient = screen.UNSAFE_getByType(QueryClientProvider).props.client;
+  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }

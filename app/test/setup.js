@@ -15,6 +15,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: jest.requireActual('../app.json').expo },
+}));
 jest.mock('expo-haptics');
 jest.mock('expo-splash-screen');
 

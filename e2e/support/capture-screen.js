@@ -1,8 +1,9 @@
 const path = require('node:path');
 const { SCREENSHOT_DIRECTORY } = require('./paths');
 
-/** Saves the viewport as screenshots/<width>/<name>.png, once its images have loaded. */
-async function captureScreen(page, name) {
+/** Saves the viewport as screenshots/<width>/<name>.png, once `marker` is visible and images load. */
+async function captureScreen(page, name, marker) {
+  await marker?.first().waitFor();
   await page.evaluate(async () => {
     const visibleImages = [...document.images].filter((image) => image.checkVisibility());
     visibleImages.forEach((image) => (image.loading = 'eager'));

@@ -25,5 +25,5 @@ export default function AmountRow({ title, value, valueColor, variant = 'plain' 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  value: { marginLeft: 'auto' },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
 });

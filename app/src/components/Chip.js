@@ -5,13 +5,14 @@ import Swatch from './Swatch';
 import Touchable from './Touchable';
 
 /** One choice of a group, with an optional colour dot. */
-export default function Chip({ title, label, dotHex, isSelected, onPress }) {
+export default function Chip({ title, label, dotHex, isSelected, onPress, onLayout }) {
   return (
     <Touchable
       role="radio"
       label={label ?? title}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       hitSlop={spacing.xs}
       style={[styles.chip, isSelected && styles.selected]}
     >

@@ -19,12 +19,8 @@ export default function ConfirmDialog({
   onCancel,
   children,
 }) {
-  function handleCancel() {
-    if (!isLoading) onCancel();
-  }
-
   return (
-    <ModalLayer onClose={handleCancel}>
+    <ModalLayer isBusy={isLoading} onClose={onCancel}>
       <View role="alertdialog" style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading">
@@ -41,7 +37,12 @@ export default function ConfirmDialog({
               isDisabled={isConfirmDisabled}
               onPress={onConfirm}
             />
-            <Button title={cancelTitle} variant="secondary" onPress={handleCancel} />
+            <Button
+              title={cancelTitle}
+              variant="secondary"
+              isDisabled={isLoading}
+              onPress={onCancel}
+            />
           </View>
         </ScrollView>
       </View>

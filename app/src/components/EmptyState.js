@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../constants/theme';
+import { useWindowSize } from '../hooks/useWindowSize';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
 const PAINT_CAN_IMAGE = require('../../assets/images/paint-can.png');
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** A picture, a title, a sentence and the next step. Without `icon` the picture is a paint tin. */
 export default function EmptyState({
@@ -17,13 +17,13 @@ export default function EmptyState({
   actionTitle,
   onAction,
 }) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort } = useWindowSize();
   const fullSize = icon ? 112 : 160;
-  const size = isShortWindow ? fullSize * 0.6 : fullSize;
+  const size = isShort ? fullSize * 0.6 : fullSize;
   const { color, backgroundColor } = tones[tone];
 
   return (
-    <View style={[styles.container, !isShortWindow && styles.raised]}>
+    <View style={[styles.container, !isShort && styles.raised]}>
       <View style={[styles.picture, { width: size, height: size, backgroundColor }]}>
         {icon ? (
           <Icon name={icon} size={size * 0.42} color={color} />

@@ -7,17 +7,17 @@ import ModalLayer from './ModalLayer';
 import ScrollContent from './ScrollContent';
 
 /** A bottom sheet, open while it is mounted. Its body scrolls and `footer` stays above the keyboard. */
-export default function Sheet({ title, footer, onClose, children }) {
+export default function Sheet({ title, footer, isBusy, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <ModalLayer onClose={onClose}>
+    <ModalLayer isBusy={isBusy} onClose={onClose}>
       <View style={[styles.spacer, { minHeight: insets.top + spacing.lg }]} />
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <AppText variant="title" role="heading" style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label="Close" isDisabled={isBusy} onPress={onClose} />
         </View>
         <ScrollContent>{children}</ScrollContent>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -4,6 +4,8 @@ import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+const POSITIVE_INTEGER_PATTERN = /^\s*0*[1-9]\d*\s*$/;
+
 /**
  * A whole number with minus and plus buttons. A typed number applies on each keystroke, because
  * iOS's number pad has no return key. With `onExceedMax`, plus stays enabled at `max` so that the
@@ -27,16 +29,15 @@ export default function Stepper({
     if (limitedValue !== value) onChange(limitedValue);
   }
 
+  // Other text stays in the field without changing the value. Dropping a typed "." instead would
+  // turn "1.5" into 15.
   function handleChangeText(text) {
-    const digits = text.trim();
-    if (!/^\d*$/.test(digits)) return;
-    // An empty field or a zero is usually on the way to another number.
-    if (Number(digits) === 0) setTypedText(digits);
-    else applyValue(Number(digits));
+    if (POSITIVE_INTEGER_PATTERN.test(text)) applyValue(Number(text));
+    else setTypedText(text);
   }
 
   function handleBlur() {
-    if (typedText && min === 0) applyValue(0);
+    if (typedText === '0' && min === 0) applyValue(0);
     else setTypedText(null);
   }
 
@@ -91,6 +92,8 @@ const styles = StyleSheet.create({
   input: {
     width: sizes.compactControl,
     padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     textAlign: 'center',
     fontFamily: fonts.semibold,
     fontSize: 15,

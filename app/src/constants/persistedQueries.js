@@ -13,7 +13,9 @@ export const PERSISTED_QUERY_COUNTS = {
   gifts: 1,
   order: 20,
   orders: 1,
+  pointTransactions: 1,
   products: 1,
+  redemptions: 1,
   savedFormulas: 1,
   savedSchemes: 1,
 };

@@ -9,3 +9,14 @@ export const STATUS_STYLES = {
   Approved: { tone: 'primary', icon: 'checkmark' },
   Rejected: { tone: 'danger', icon: 'close' },
 };
+
+/** The steps of an order that is not cancelled, in sequence. */
+export const ORDER_STEPS = ['Submitted', 'Confirmed', 'Dispatched', 'Delivered'];
+
+export const ORDER_HEADLINES = {
+  Submitted: 'Order received',
+  Confirmed: 'Being prepared',
+  Dispatched: 'On its way',
+  Delivered: 'Order delivered',
+  Cancelled: 'Order cancelled',
+};

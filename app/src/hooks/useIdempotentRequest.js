@@ -10,6 +10,12 @@ import {
 } from '../store/idempotencyKeysSlice';
 import { isRejection } from '../utils/errors';
 
+const LOOKUP_KEY = ['idempotencyLookup'];
+
+export function invalidateIdempotencyLookups(queryClient) {
+  return queryClient.invalidateQueries({ queryKey: LOOKUP_KEY });
+}
+
 /**
  * A mutation that places one order or redemption (`kind`), however often it is retried.
  * `sendRequest(key, variables)` sends it. The result is `{ data, isAlreadyPlaced }`, where
@@ -50,7 +56,7 @@ export function useIdempotencyRecovery({ kind, fetchPage, onRecovered }) {
   const isSending = useIsMutating({ mutationKey: [kind] }) > 0;
 
   const { data: page } = useQuery({
-    queryKey: ['idempotencyLookup', idempotencyKey],
+    queryKey: [...LOOKUP_KEY, idempotencyKey],
     queryFn: () => fetchPage({ idempotencyKey }),
     enabled: idempotencyKey !== null && !isSending,
     staleTime: 0,

@@ -7,6 +7,7 @@ import { useProducts } from '../hooks/useProducts';
 import { usePushHandling } from '../hooks/usePushHandling';
 import { useRedemptionRecovery } from '../hooks/useRedemptionRecovery';
 import { useSavedFormulas } from '../hooks/useSavedFormulas';
+import { useSavedSchemes } from '../hooks/useSavedSchemes';
 import { useShadeCatalogue } from '../hooks/useShadeCatalogue';
 
 /** The work that runs for as long as an account is signed in, whichever screen is open. */
@@ -17,6 +18,7 @@ export default function BackgroundTasks() {
   useAddresses();
   useAnnouncements();
   useSavedFormulas();
+  useSavedSchemes();
   useRecentOrdersPrefetch();
 
   useCartSync();

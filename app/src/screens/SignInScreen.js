@@ -1,74 +1,67 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import BrandHeader from '../components/account/BrandHeader';
+import EmailField from '../components/account/EmailField';
+import PasswordField from '../components/account/PasswordField';
+import SignInNotice from '../components/account/SignInNotice';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
-import ErrorBanner from '../components/ErrorBanner';
-import IconButton from '../components/IconButton';
-import Logo from '../components/Logo';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import TextButton from '../components/TextButton';
-import TextField from '../components/TextField';
 import { spacing } from '../constants/theme';
-import { useServices } from '../context/ServicesContext';
+import { useFormSubmit } from '../hooks/useFormSubmit';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { useSignIn } from '../hooks/useSession';
+import { useWindowSize } from '../hooks/useWindowSize';
 
 export default function SignInScreen({ navigation }) {
-  const { session } = useServices();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '', password: '' } });
-  const signIn = useMutation({ mutationFn: session.signIn });
-  const submitForm = handleSubmit((credentials) => signIn.mutate(credentials));
+  const isOffline = useIsOffline();
+  const { isShort } = useWindowSize();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const signIn = useSignIn();
+  const { control, getValues, handleSubmit, setFocus } = useForm({
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = useFormSubmit(handleSubmit, signIn.mutateAsync);
+
+  const submitButton = (
+    <Button
+      title="Sign in"
+      isDisabled={isOffline}
+      isLoading={signIn.isPending}
+      onPress={submitForm}
+    />
+  );
 
   return (
-    <Screen offlineMessage="Connect to sign in.">
-      <ScrollContent>
-        <View style={styles.brand}>
-          <Logo width={220} />
-          <AppText variant="hero" color="primary" role="heading">
-            Tintwell
-          </AppText>
-          <AppText color="textMuted" align="center">
-            Formulas, stock and orders for the paint trade
-          </AppText>
-        </View>
-        <ErrorBanner error={signIn.error} />
-        <TextField
+    <Screen offlineMessage="Connect to sign in." footer={isKeyboardOpen && submitButton}>
+      <ScrollContent contentStyle={styles.content}>
+        <BrandHeader isCompact={isShort || isKeyboardOpen} />
+        <SignInNotice error={signIn.error} />
+        <EmailField
           control={control}
-          name="email"
-          label="E-mail"
-          icon="mail-outline"
-          placeholder="you@yourfirm.com"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
         />
-        <TextField
-          control={control}
-          name="password"
-          label="Password"
-          icon="lock-closed-outline"
-          secureTextEntry={!isPasswordVisible}
-          accessory={
-            <IconButton
-              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-              label={isPasswordVisible ? 'Hide password' : 'Show password'}
-              size={20}
-              color="textMuted"
-              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            />
-          }
-        />
+        <PasswordField control={control} enterKeyHint="go" onSubmitEditing={submitForm} />
         <TextButton
           title="Forgot password"
-          onPress={() => navigation.navigate('ForgotPassword')}
-          style={styles.forgot}
+          onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+          style={styles.forgotPassword}
         />
-        <Button title="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
+        {!isKeyboardOpen && submitButton}
+        <AppText variant="caption" color="textMuted" align="center">
+          No account yet? Your sales office sets one up for you.
+        </AppText>
       </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', paddingVertical: spacing.xxl },
-  forgot: { alignSelf: 'flex-end' },
+  content: { justifyContent: 'center', gap: spacing.lg, paddingBottom: spacing.xxl },
+  forgotPassword: { alignSelf: 'flex-end' },
 });

@@ -2,6 +2,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+// Null means unknown, which counts as online. NetInfo reports an unknown connection as unreachable
+// without probing it.
+function isOnline({ isConnected, isInternetReachable }) {
+  return isConnected === null || (isConnected && isInternetReachable !== false);
+}
+
 /** Tells React Query about connectivity and the foreground. Returns the function that stops it. */
 export function monitorConnectivity(apiUrl) {
   // Configure before subscribing, or NetInfo probes a Google URL. Android's own verdict is about
@@ -11,10 +17,9 @@ export function monitorConnectivity(apiUrl) {
     reachabilityTest: async () => true,
     useNativeReachability: false,
   });
-  // Both fields are null while unknown, which counts as online.
-  const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
-  });
+  const unsubscribeNetInfo = NetInfo.addEventListener((state) =>
+    onlineManager.setOnline(isOnline(state)),
+  );
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     const isActive = appState === 'active';
     focusManager.setFocused(isActive);

@@ -24,15 +24,20 @@ function evictOldestQueries(queryCache, keyRoot) {
 export function persistQueries({ queryClient, store, deviceStorage }) {
   const persister = createPersister(deviceStorage);
   const queryCache = queryClient.getQueryCache();
+  // An unchanged response keeps its object identity, so it needs no write.
+  const lastDataByQuery = new WeakMap();
 
   return queryCache.subscribe(({ type, query, action }) => {
     const [keyRoot] = query.queryKey;
     const isSignedIn = selectSessionStatus(store.getState()) === 'signedIn';
+    const hasNewData =
+      action?.type === 'success' && lastDataByQuery.get(query) !== query.state.data;
+    if (hasNewData) lastDataByQuery.set(query, query.state.data);
     if (!isSignedIn || !(keyRoot in PERSISTED_QUERY_COUNTS)) return;
 
     if (type === 'removed') {
       deviceStorage.removeItem(`${KEY_PREFIX}-${query.queryHash}`);
-    } else if (action?.type === 'success') {
+    } else if (hasNewData) {
       persister.persistQuery(query);
       evictOldestQueries(queryCache, keyRoot);
     }

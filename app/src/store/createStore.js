@@ -8,6 +8,12 @@ import { sessionSlice } from './sessionSlice';
 /** Replaces every slice but the session. A slice absent from the payload returns to its initial state. */
 export const replaceAccountState = createAction('replaceAccountState');
 
+// The checks stay on, without their warning about a slow machine.
+const DEVELOPMENT_CHECKS = {
+  immutableCheck: { warnAfter: Infinity },
+  serializableCheck: { warnAfter: Infinity },
+};
+
 const reduceSlices = combineSlices(
   sessionSlice,
   cartDraftSlice,
@@ -22,5 +28,8 @@ function reduceState(state, action) {
 }
 
 export function createStore() {
-  return configureStore({ reducer: reduceState });
+  return configureStore({
+    reducer: reduceState,
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware(DEVELOPMENT_CHECKS),
+  });
 }

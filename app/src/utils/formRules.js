@@ -15,3 +15,22 @@ export function createTextRules({ requiredMessage, maxLength = MAX_TEXT_LENGTH }
     },
   };
 }
+
+export const EMAIL_RULES = {
+  validate: {
+    ...createTextRules({ requiredMessage: 'Enter your e-mail.' }).validate,
+    format: (text) =>
+      /^[^@\s]+@[^@\s]+$/.test(text.trim()) || 'Enter an e-mail such as you@yourfirm.com.',
+  },
+};
+
+const MIN_PHONE_DIGIT_COUNT = 6;
+
+export const PHONE_RULES = {
+  validate: {
+    ...createTextRules().validate,
+    digitCount: (text) =>
+      text.match(/\p{Nd}/gu)?.length >= MIN_PHONE_DIGIT_COUNT ||
+      `Enter a phone number with at least ${MIN_PHONE_DIGIT_COUNT} digits.`,
+  },
+};

@@ -33,3 +33,8 @@ export function formatAddress({ lines, city, postcode }) {
 export function formatItemTitle({ productName, volumeMl }) {
   return joinDetails(productName, formatVolume(volumeMl));
 }
+
+/** The shade and base of a cart or order line: "Sea Mist CO-214 · Pastel base". */
+export function formatItemDetails({ shadeName, shadeCode, baseName }) {
+  return joinDetails([shadeName, shadeCode].filter(Boolean).join(' '), baseName);
+}

@@ -1,0 +1,99 @@
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import AddressSection from '../components/account/AddressSection';
+import TradeAccountSection from '../components/account/TradeAccountSection';
+import Button from '../components/Button';
+import ErrorBanner from '../components/ErrorBanner';
+import QueryContent from '../components/QueryContent';
+import Screen from '../components/Screen';
+import ScrollContent from '../components/ScrollContent';
+import SkeletonCards from '../components/SkeletonCards';
+import StackHeader from '../components/StackHeader';
+import TextFieldSequence from '../components/TextFieldSequence';
+import UnsavedChangesGuard from '../components/UnsavedChangesGuard';
+import { spacing } from '../constants/theme';
+import { useToast } from '../context/ToastContext';
+import { useAccount, useUpdateAccount } from '../hooks/useAccount';
+import { useFormSubmit } from '../hooks/useFormSubmit';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { PHONE_RULES, createTextRules } from '../utils/formRules';
+
+const PROFILE_FIELDS = [
+  {
+    name: 'contactName',
+    label: 'Your name',
+    autoCapitalize: 'words',
+    autoComplete: 'name',
+    rules: createTextRules({ requiredMessage: 'Enter your name.' }),
+  },
+  {
+    name: 'firmName',
+    label: 'Firm',
+    autoCapitalize: 'words',
+    autoComplete: 'organization',
+    rules: createTextRules({ requiredMessage: "Enter your firm's name." }),
+  },
+  { name: 'phone', label: 'Phone', inputMode: 'tel', autoComplete: 'tel', rules: PHONE_RULES },
+];
+
+function getProfileValues({ contactName = '', firmName = '', phone = '' } = {}) {
+  return { contactName, firmName, phone };
+}
+
+export default function ProfileScreen() {
+  const accountQuery = useAccount();
+  const update = useUpdateAccount();
+  const isOffline = useIsOffline();
+  const showToast = useToast();
+  // keepDirtyValues stops a refetch of the account from overwriting what is being typed.
+  const form = useForm({
+    values: getProfileValues(accountQuery.data),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { isDirty } = form.formState;
+
+  const submitForm = useFormSubmit(form.handleSubmit, async (values) => {
+    const account = await update.mutateAsync(values);
+    form.reset(getProfileValues(account), { keepDirtyValues: false });
+    showToast('Profile saved');
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title="Profile" />}
+      offlineMessage="Connect to make changes."
+      footer={
+        isDirty && (
+          <>
+            <ErrorBanner error={update.error} />
+            <Button
+              title="Save changes"
+              isDisabled={isOffline}
+              isLoading={update.isPending}
+              onPress={submitForm}
+            />
+          </>
+        )
+      }
+    >
+      <QueryContent
+        query={accountQuery}
+        subject="your profile"
+        skeleton={<SkeletonCards count={5} />}
+      >
+        {(account) => (
+          <ScrollContent contentStyle={styles.content}>
+            <TextFieldSequence form={form} fields={PROFILE_FIELDS} onSubmit={submitForm} />
+            <AddressSection />
+            <TradeAccountSection account={account} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+      <UnsavedChangesGuard hasChanges={isDirty} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});
