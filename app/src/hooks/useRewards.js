@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import {
@@ -15,6 +16,7 @@ import { useRefetchWithAccount } from './useRefetchWithAccount';
 const GIFTS_KEY = ['gifts'];
 const REDEMPTIONS_KEY = ['redemptions'];
 const POINT_TRANSACTIONS_KEY = ['pointTransactions'];
+const POLL_INTERVAL_MS = 10000;
 
 export function invalidateRewards(queryClient) {
   for (const queryKey of [GIFTS_KEY, REDEMPTIONS_KEY, POINT_TRANSACTIONS_KEY]) {
@@ -47,12 +49,16 @@ export function useGiftOffer(giftId) {
   };
 }
 
+/** Polls with the balance while its screen is in front, because no push announces a rejection. */
 export function useRedemptions() {
   const { apiClient } = useServices();
+  const refetchInterval = useIsFocused() && POLL_INTERVAL_MS;
+  useAccount({ refetchInterval });
   return useInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,
     queryKey: REDEMPTIONS_KEY,
     queryFn: ({ pageParam: cursor }) => fetchRedemptions(apiClient, { cursor }),
+    refetchInterval,
   });
 }
 
