@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useIsShortWithKeyboard } from '../../hooks/useIsShortWithKeyboard';
 import { useFanDecks } from '../../hooks/useShadeCatalogue';
-import { useWindowSize } from '../../hooks/useWindowSize';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -19,8 +18,7 @@ const ALL_DECKS_OPTION = { id: null, name: 'All fan decks' };
 export default function DeckBrowserHeader({ zone, fanDeck, onFanDeckChange, onDone }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data: fanDecks = [] } = useFanDecks();
-  const { isShort } = useWindowSize();
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isShortWithKeyboard = useIsShortWithKeyboard();
   useAndroidBack(onDone);
   const selectedOption = fanDeck ?? ALL_DECKS_OPTION;
 
@@ -29,8 +27,8 @@ export default function DeckBrowserHeader({ zone, fanDeck, onFanDeckChange, onDo
     onFanDeckChange(option.id);
   }
 
-  // A short screen with the keyboard open has space only for the room, the search and its results.
-  if (isShort && isKeyboardOpen) return null;
+  // The room, the search field and its results need the remaining height.
+  if (isShortWithKeyboard) return null;
   return (
     <View style={styles.header}>
       <Touchable

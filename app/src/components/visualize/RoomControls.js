@@ -1,17 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
-import AppText from '../AppText';
-import Icon from '../Icon';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { findRoomTemplate } from '../rooms/roomTemplates';
-import Touchable from '../Touchable';
+import RoomControlButton from './RoomControlButton';
 import RoomPickerSheet from './RoomPickerSheet';
 
-const PILL_HEIGHT = 36;
-const PILL_HIT_SLOP = (sizes.touchTarget - PILL_HEIGHT) / 2;
-
-/** The room picker and Undo, as children of RoomPreview. */
+/** The room picker and Undo: over the room's floor, or beside the room when its floor is cropped. */
 export default function RoomControls({ scheme, canUndo, onRoomChange, onUndo }) {
+  const { isShort } = useWindowSize();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const roomName = findRoomTemplate(scheme.roomId).name;
 
@@ -21,26 +18,21 @@ export default function RoomControls({ scheme, canUndo, onRoomChange, onUndo }) 
   }
 
   return (
-    <>
-      <Touchable
+    <View style={isShort ? styles.column : styles.overlay}>
+      <RoomControlButton
+        title={isShort ? 'Room' : roomName}
         label={`${roomName}, change room`}
+        icon={isShort ? 'home-outline' : 'chevron-down'}
+        isTile={isShort}
         onPress={() => setIsPickerOpen(true)}
-        hitSlop={PILL_HIT_SLOP}
-        style={styles.pill}
-      >
-        <AppText variant="control" maxFontSizeMultiplier={1.25}>
-          {roomName}
-        </AppText>
-        <Icon name="chevron-down" size={15} />
-      </Touchable>
-      {canUndo && (
-        <Touchable label="Undo" onPress={onUndo} hitSlop={PILL_HIT_SLOP} style={styles.pill}>
-          <Icon name="arrow-undo-outline" size={16} />
-          <AppText variant="control" maxFontSizeMultiplier={1.25}>
-            Undo
-          </AppText>
-        </Touchable>
-      )}
+      />
+      <RoomControlButton
+        title="Undo"
+        icon="arrow-undo-outline"
+        isTile={isShort}
+        isDisabled={!canUndo}
+        onPress={onUndo}
+      />
       {isPickerOpen && (
         <RoomPickerSheet
           scheme={scheme}
@@ -48,20 +40,20 @@ export default function RoomControls({ scheme, canUndo, onRoomChange, onUndo }) 
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    minHeight: PILL_HEIGHT,
+  column: { gap: spacing.sm, marginLeft: spacing.sm },
+  overlay: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    justifyContent: 'space-between',
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
   },
 });

@@ -4,7 +4,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useShareScheme } from '../../hooks/useShareScheme';
 import { formatDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { convertSavedScheme, describeShades } from '../../utils/schemes';
+import { convertSavedScheme, describeRemovedZones, describeShades } from '../../utils/schemes';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -20,11 +20,13 @@ export default function SavedSchemeCard({ savedScheme, onOpen, onRename, onDelet
   const { name, createdAt } = savedScheme;
   const scheme = convertSavedScheme(savedScheme);
   const roomName = findRoomTemplate(scheme.roomId).name;
+  const labelParts = [name, roomName, describeShades(scheme.shadesByZone)];
+  if (scheme.removedZones.length > 0) labelParts.push(describeRemovedZones(scheme.removedZones));
 
   return (
     <Card hasDividers>
       <Touchable
-        label={`${name}, ${roomName}, ${describeShades(scheme.shadesByZone)}`}
+        label={labelParts.join(', ')}
         onPress={() => onOpen(scheme)}
         style={styles.content}
       >

@@ -11,7 +11,7 @@ import PreviewFrame from './PreviewFrame';
 import RoomControls from './RoomControls';
 import RoomPreview from './RoomPreview';
 
-const COMPARISON_ASPECT_RATIO = 0.95;
+const COMPARISON_ASPECT_RATIO = 1;
 
 /** The body of Paint and Compare: the preview, above the controls or the fan decks. */
 export default function SchemeEditor({ editor, fanDeckId }) {

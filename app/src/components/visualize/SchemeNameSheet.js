@@ -2,8 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { MAX_SCHEME_NAME_LENGTH } from '../../constants/limits';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { useWindowSize } from '../../hooks/useWindowSize';
+import { useIsShortWithKeyboard } from '../../hooks/useIsShortWithKeyboard';
 import { createTextRules } from '../../utils/formRules';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
@@ -29,21 +28,16 @@ export default function SchemeNameSheet({
   children,
 }) {
   const isOffline = useIsOffline();
-  const { isShort } = useWindowSize();
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isShortWithKeyboard = useIsShortWithKeyboard();
   const { control, handleSubmit } = useForm({ defaultValues: { name: defaultName } });
   const name = useWatch({ control, name: 'name' });
   const submitForm = useFormSubmit(handleSubmit, (values) => onSubmit(values.name.trim()));
 
-  // Closing during the request would hide its failure.
-  function handleClose() {
-    if (!mutation.isPending) onClose();
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={handleClose}
+      isBusy={mutation.isPending}
+      onClose={onClose}
       footer={
         <Button
           title={getSubmitTitle(name.trim())}
@@ -53,7 +47,7 @@ export default function SchemeNameSheet({
         />
       }
     >
-      {!(isShort && isKeyboardOpen) && <SchemeSummary scheme={scheme} />}
+      {!isShortWithKeyboard && <SchemeSummary scheme={scheme} />}
       <TextField
         control={control}
         name="name"

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   thumbnail: { width: '34%', borderRadius: radii.input },
   zones: { flex: 1, gap: spacing.sm },
   zone: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { minWidth: 42 },
+  label: { minWidth: 44 },
   name: { flex: 1 },
 });

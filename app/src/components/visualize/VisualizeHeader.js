@@ -1,10 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useWindowSize } from '../../hooks/useWindowSize';
 import AccountBar from '../AccountBar';
 import SegmentedControl from '../SegmentedControl';
 import TabHeader from '../TabHeader';
 
+const MIN_WIDTH_WITH_TITLE = 370;
 const MODE_OPTIONS = [
   { value: 'paint', title: 'Paint' },
   { value: 'compare', title: 'Compare' },
@@ -13,18 +13,19 @@ const MODE_OPTIONS = [
 
 /** A narrow screen omits the title, which would need a line of its own above the room. */
 export default function VisualizeHeader({ mode, onModeChange }) {
-  const { isNarrow } = useWindowSize();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTitle = width / fontScale >= MIN_WIDTH_WITH_TITLE;
   const modeControl = (
     <SegmentedControl
       label="View"
       options={MODE_OPTIONS}
       value={mode}
       onChange={onModeChange}
-      style={isNarrow && styles.fullWidth}
+      style={!hasTitle && styles.fullWidth}
     />
   );
 
-  if (!isNarrow) return <TabHeader title="Visualize">{modeControl}</TabHeader>;
+  if (hasTitle) return <TabHeader title="Visualize">{modeControl}</TabHeader>;
   return (
     <>
       <AccountBar />

@@ -2,7 +2,7 @@
 export const LIVING_ROOM = {
   id: 'living-room',
   name: 'Living room',
-  focusX: 168,
+  focusX: 146,
   cropTop: 18,
   shapes: [
     // Floor
