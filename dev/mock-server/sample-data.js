@@ -21,8 +21,13 @@ function formatRate(rate) {
 function buildProducts(catalogue) {
   const packSizes = catalogue.pack_sizes.map(convertToCamelCase);
   return catalogue.products
-    .map((product) => ({
-      ...convertToCamelCase(product),
+    .map(convertToCamelCase)
+    .sort(
+      (first, second) =>
+        first.sortOrder - second.sortOrder || first.name.localeCompare(second.name),
+    )
+    .map(({ sortOrder, ...product }) => ({
+      ...product,
       active: true,
       packSizes: packSizes
         .filter(({ productId }) => productId === product.id)
@@ -30,8 +35,7 @@ function buildProducts(catalogue) {
           ...packSize,
           taxRate: formatRate(taxRate),
         })),
-    }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    }));
 }
 
 function buildFormulas(catalogue) {

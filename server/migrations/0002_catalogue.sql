@@ -37,6 +37,7 @@ CREATE TABLE products (
   tintable boolean NOT NULL DEFAULT false,
   base_name text,
   active boolean NOT NULL DEFAULT true,
+  sort_order integer NOT NULL DEFAULT 0,
   coverage_sq_m_per_litre numeric(8, 2)
     CONSTRAINT coverage_must_be_positive CHECK (coverage_sq_m_per_litre > 0)
     CONSTRAINT coverage_must_be_a_number CHECK (coverage_sq_m_per_litre <> 'NaN')
@@ -46,6 +47,7 @@ COMMENT ON TABLE products IS 'Products. A range with several bases has one row p
 COMMENT ON COLUMN products.image_url IS 'An https URL, or a path under the API''s public URL.';
 COMMENT ON COLUMN products.tintable IS 'Formula lines are offered only while this is true.';
 COMMENT ON COLUMN products.active IS 'False hides it and marks its cart lines as unavailable.';
+COMMENT ON COLUMN products.sort_order IS 'Products are listed by this, lowest first, then by name.';
 COMMENT ON COLUMN products.coverage_sq_m_per_litre IS 'Square metres per litre for one coat.';
 
 CREATE TABLE pack_sizes (

@@ -23,7 +23,7 @@ function buildProductsSql(condition) {
     FROM products JOIN pack_sizes ON pack_sizes.product_id = products.id
     WHERE products.active AND pack_sizes.active AND ${condition}
     GROUP BY products.id
-    ORDER BY products.name, base_name`;
+    ORDER BY products.sort_order, products.name, base_name`;
 }
 
 const LIST_PRODUCTS_SQL = buildProductsSql('true');

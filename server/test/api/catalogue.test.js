@@ -6,6 +6,7 @@ const {
   createFanDeck,
   createFormula,
   createPackSize,
+  createProduct,
   createShade,
   updateRow,
 } = require('../support/factories');
@@ -127,6 +128,18 @@ describe('GET /shades/:id', () => {
 });
 
 describe('GET /products', () => {
+  test('orders products by sort order, then by name', async () => {
+    const client = await createSignedInClient(context);
+    for (const [name, sortOrder] of Object.entries({ Primer: -1, Enamel: -1, Varnish: -2 })) {
+      const product = await createProduct(context.pool, { name, sortOrder });
+      await createPackSize(context.pool, { productId: product.id });
+    }
+
+    const products = await client.getData('/products');
+
+    assertColumn(products.slice(0, 3), 'name', ['Varnish', 'Enamel', 'Primer']);
+  });
+
   test("lists a product's active pack sizes, smallest first", async () => {
     const { productId } = await createPackSize(context.pool, { volumeMl: 4000 });
     await createPackSize(context.pool, { productId, volumeMl: 1000 });
