@@ -630,10 +630,6 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
-        - name: search
-          in: query
-          description: Matches the label, the shade or the product.
-          schema: { type: string }
       responses:
         '200':
           description: A page of saved formulas.

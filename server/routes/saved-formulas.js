@@ -15,10 +15,6 @@ const {
 } = require('../services/saved-formulas');
 const { sendData } = require('./respond');
 
-const validateFilter = validateInput(
-  PAGE_CHECKS,
-  checkOptionalText(query('search', MALFORMED_MESSAGE)),
-);
 const validateFormula = validateInput(
   checkUuid(body(['shadeId', 'productId', 'packSizeId'])),
   checkOptionalText(body('label', MALFORMED_MESSAGE)),
@@ -27,7 +23,7 @@ const validateFormula = validateInput(
 function createSavedFormulasRouter({ pool }) {
   const router = Router();
 
-  router.get('/', validateFilter, async (req, res) => {
+  router.get('/', validateInput(PAGE_CHECKS), async (req, res) => {
     sendData(res, await listSavedFormulas(pool, req.accountId, req.input));
   });
 

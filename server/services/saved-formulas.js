@@ -15,18 +15,13 @@ function describeSavedFormula(row, item) {
   return { ...row, recipe, ...compareRecipe(recipe, item) };
 }
 
-async function listSavedFormulas(pool, accountId, { search, ...page }) {
+async function listSavedFormulas(pool, accountId, page) {
   const { rows } = await pool.query(
     `SELECT ${COLUMNS}, ${PAGE_SQL.cursor} FROM saved_formulas
      WHERE ${PAGE_SQL.condition} AND account_id = $4
        AND (recipe_snapshot IS NOT NULL OR (shade_id, pack_size_id) IS NOT NULL)
-       AND ($5::text IS NULL OR strpos(
-         normalize_search_text(concat_ws('|', label, recipe_snapshot ->> 'shadeName',
-           recipe_snapshot ->> 'shadeCode', recipe_snapshot ->> 'productName')),
-         normalize_search_text($5)
-       ) > 0)
      ${PAGE_SQL.orderAndLimit}`,
-    [...getPageValues(page), accountId, search],
+    [...getPageValues(page), accountId],
   );
   const rowsWithShade = rows.filter((row) => row.shadeId);
   const itemsByKey = indexLines(await findPricedItems(pool, rowsWithShade));

@@ -12,7 +12,6 @@ const {
   getRowById,
   insertAccountRow,
   listAccountRows,
-  matchesSearch,
   omitPrivateFields,
 } = require('../collections');
 const { listShades } = require('./catalogue');
@@ -37,13 +36,7 @@ function getScheme(req) {
 const savedItemsRouter = Router();
 
 savedItemsRouter.get('/saved-formulas', (req, res) => {
-  const savedFormulas = listSavedFormulas(req).filter(({ label, recipe }) =>
-    matchesSearch(
-      [label, recipe.shadeName, recipe.shadeCode, recipe.productName],
-      req.query.search,
-    ),
-  );
-  sendData(res, getPage(savedFormulas, req.query));
+  sendData(res, getPage(listSavedFormulas(req), req.query));
 });
 
 savedItemsRouter.post('/saved-formulas', (req, res) => {

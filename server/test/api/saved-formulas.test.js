@@ -9,7 +9,7 @@ const {
 } = require('../support/assertions');
 const { runConcurrently } = require('../support/concurrency');
 const { createSignedInClient, setUpTestContext } = require('../support/context');
-const { createFormula, createProduct, deleteRow, updateRow } = require('../support/factories');
+const { createFormula, deleteRow, updateRow } = require('../support/factories');
 const { FORMULA_WITHDRAWALS } = require('../support/withdrawals');
 
 const context = setUpTestContext();
@@ -21,8 +21,8 @@ async function saveNewFormula({ label, ...formulaFields } = {}) {
   return { client, selection, saved: response.body.data };
 }
 
-async function listSavedFormulas(client, query) {
-  return (await client.getData(`/saved-formulas?${new URLSearchParams(query)}`)).items;
+async function listSavedFormulas(client) {
+  return (await client.getData('/saved-formulas')).items;
 }
 
 function doubleFormula({ shadeId }) {
@@ -136,23 +136,6 @@ describe('GET /saved-formulas', () => {
 
       const [listed] = await listSavedFormulas(client);
       assertFields(listed, { isAvailable: false, recipe: saved.recipe });
-    });
-  }
-
-  for (const search of ['MRS RAO', 'cafe creme', 'ec 050']) {
-    test(`finds only the matching formula for the search "${search}"`, async () => {
-      const { client, saved } = await saveNewFormula({
-        label: 'Mrs Rao',
-        shade: { name: 'Café Crème', code: 'EC-050' },
-      });
-      const { id: productId } = await createProduct(context.pool, {
-        name: 'Enamel',
-        baseName: search,
-      });
-      const otherFormula = { shade: { code: 'CO-214' }, packSize: { productId } };
-      await client.post('/saved-formulas', await createFormula(context.pool, otherFormula));
-
-      assert.deepEqual(await listSavedFormulas(client, { search }), [saved]);
     });
   }
 });
