@@ -9,7 +9,7 @@ function getProductId(name, baseName) {
 }
 
 function createProductRows() {
-  return PRODUCT_RANGES.flatMap((range) =>
+  return PRODUCT_RANGES.flatMap((range, rangeIndex) =>
     range.bases.map((base) => ({
       id: getProductId(range.name, base.name),
       name: range.name,
@@ -17,6 +17,7 @@ function createProductRows() {
       image_url: getImageUrl(range.name, base.name),
       tintable: Boolean(range.tinting),
       base_name: base.name,
+      sort_order: rangeIndex,
       coverage_sq_m_per_litre: range.coverage?.toFixed(2) ?? null,
     })),
   );
