@@ -9,6 +9,7 @@ import ShadeGrid from '../components/shades/ShadeGrid';
 import ShadeGridSkeleton from '../components/shades/ShadeGridSkeleton';
 import TabHeader from '../components/TabHeader';
 import Toolbar from '../components/Toolbar';
+import { useIsShortWithKeyboard } from '../hooks/useIsShortWithKeyboard';
 import { useOpenShade } from '../hooks/useOpenShade';
 import { useShadeCatalogue } from '../hooks/useShadeCatalogue';
 import { useShadeSearch } from '../hooks/useShadeSearch';
@@ -21,16 +22,12 @@ export default function FanDecksScreen() {
   const catalogue = useShadeCatalogue();
   const results = useShadeSearch(catalogue.data, searchText);
   const openShade = useOpenShade();
-  const { isNarrow, isShort } = useWindowSize();
+  const { isNarrow } = useWindowSize();
   const isSearching = searchText.trim() !== '';
-  // In a short window, the header and the keyboard would leave no room for results.
-  const isHeaderHidden = isSearching && isShort;
+  const hasSpaceForHeader = !useIsShortWithKeyboard();
 
   return (
-    <Screen
-      header={!isHeaderHidden && <TabHeader title="Fan decks" />}
-      offlineMessage="Showing the decks saved on this phone."
-    >
+    <Screen header={hasSpaceForHeader && <TabHeader title="Fan decks" />}>
       <Toolbar>
         <SearchField
           label={SEARCH_LABEL}

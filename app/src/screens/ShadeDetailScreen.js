@@ -36,7 +36,7 @@ export default function ShadeDetailScreen({ navigation, route }) {
           <EmptyState
             icon="color-palette-outline"
             title="Shade not found"
-            message="It may have been withdrawn from the range."
+            message="It may have been withdrawn."
             actionTitle="Find another shade"
             onAction={() => navigation.popTo('Tabs', { screen: 'Formulate' })}
           />
@@ -88,7 +88,7 @@ export default function ShadeDetailScreen({ navigation, route }) {
                 tone="accent"
                 icon="flask-outline"
                 title="Formula not available"
-                message="No product can be tinted to this shade."
+                message="It can't be tinted in any product."
               />
             )}
             <RelatedShades shade={shade} onSchemePress={openVisualize} />

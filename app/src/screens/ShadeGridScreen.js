@@ -22,7 +22,6 @@ export default function ShadeGridScreen({ navigation, route }) {
           caption={shadeCount > 0 && formatCount(shadeCount, 'shade')}
         />
       }
-      offlineMessage="Showing the shades saved on this phone."
     >
       <ShadeBrowser
         query={shadesQuery}
@@ -34,7 +33,7 @@ export default function ShadeGridScreen({ navigation, route }) {
             message={
               fanDeck
                 ? 'Shades appear here as soon as your sales office adds them.'
-                : 'It may have been withdrawn from the range.'
+                : 'It may have been withdrawn.'
             }
             actionTitle="See all fan decks"
             onAction={() => navigation.popTo('Tabs', { screen: 'Formulate' })}

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useIsShortWithKeyboard } from '../../hooks/useIsShortWithKeyboard';
 import { useShadeSearch } from '../../hooks/useShadeSearch';
-import { useWindowSize } from '../../hooks/useWindowSize';
 import { filterByColorFamily } from '../../utils/colorFamilies';
 import QueryContent from '../QueryContent';
 import ScrollContent from '../ScrollContent';
@@ -25,8 +24,7 @@ export default function ShadeBrowser({ query, empty, ...gridProps }) {
     [shades, family],
   );
   const results = useShadeSearch(familyShades, searchText);
-  const isKeyboardOpen = useKeyboardHeight() > 0;
-  const hasRoomForChips = !(useWindowSize().isShort && isKeyboardOpen);
+  const hasSpaceForChips = !useIsShortWithKeyboard();
 
   if (shades?.length === 0) return <ScrollContent refetch={query.refetch}>{empty}</ScrollContent>;
   return (
@@ -37,7 +35,7 @@ export default function ShadeBrowser({ query, empty, ...gridProps }) {
           value={searchText}
           onChangeText={setSearchText}
         />
-        {shades && hasRoomForChips && (
+        {shades && hasSpaceForChips && (
           <ColorFamilyChips shades={shades} value={family} onChange={setFamily} />
         )}
       </Toolbar>

@@ -1,12 +1,11 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useShadeColumnCount } from '../../hooks/useShadeColumnCount';
 import { parseHexSearch } from '../../utils/shadeSearch';
 import List from '../List';
 import HexSearchHeader from './HexSearchHeader';
 import ShadeTile from './ShadeTile';
 
 const TILE_GAP = 10;
-const MIN_THREE_COLUMN_WIDTH = 300;
 
 /**
  * A virtualized grid of shades: the results for `searchText` in the colour `family`, if given.
@@ -14,7 +13,7 @@ const MIN_THREE_COLUMN_WIDTH = 300;
  */
 export default function ShadeGrid({ shades, searchText = '', family, onShadePress, ...listProps }) {
   const listRef = useRef(null);
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useShadeColumnCount();
   const isHexSearch = Boolean(shades[0]?.closeness);
   const renderShade = useCallback(
     (shade) => <ShadeTile shade={shade} onPress={onShadePress} />,
@@ -31,7 +30,7 @@ export default function ShadeGrid({ shades, searchText = '', family, onShadePres
       ref={listRef}
       items={shades}
       renderItem={renderShade}
-      columnCount={width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3}
+      columnCount={columnCount}
       gap={TILE_GAP}
       header={isHexSearch && <HexSearchHeader hex={parseHexSearch(searchText)} />}
       {...listProps}

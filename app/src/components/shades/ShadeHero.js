@@ -6,6 +6,7 @@ import Skeleton from '../Skeleton';
 import Swatch from '../Swatch';
 
 const WINDOW_HEIGHT_FRACTION = 0.34;
+const MAX_DISPLAY_NAME_LENGTH = 30;
 
 /** The large swatch with the shade's name, code and hex. Without `shade`, its skeleton. */
 export default function ShadeHero({ shade }) {
@@ -13,9 +14,10 @@ export default function ShadeHero({ shade }) {
   if (!shade) return <Skeleton height={minHeight} radius={radii.sheet} />;
 
   const color = getContrastingColor(shade.hex);
+  const nameVariant = shade.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display';
   return (
     <Swatch hex={shade.hex} radius={radii.sheet} style={[styles.hero, { minHeight }]}>
-      <AppText variant="display" color={color} role="heading" maxFontSizeMultiplier={1.25}>
+      <AppText variant={nameVariant} color={color} role="heading" maxFontSizeMultiplier={1.25}>
         {shade.name}
       </AppText>
       <View style={styles.identifiers}>

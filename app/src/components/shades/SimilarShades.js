@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useOpenShade } from '../../hooks/useOpenShade';
+import { joinDetails } from '../../utils/format';
 import { describeCloseness } from '../../utils/nearestShades';
 import { findSimilarShades } from '../../utils/relatedShades';
 import Card from '../Card';
@@ -30,8 +31,7 @@ export default function SimilarShades({ shades, shade }) {
             label={`${substitute.name}, ${substitute.code}, ${describeCloseness(difference)}`}
             leading={<ItemThumbnail shadeHex={substitute.hex} />}
             title={substitute.name}
-            subtitle={substitute.code}
-            value={describeCloseness(difference)}
+            subtitle={joinDetails(substitute.code, describeCloseness(difference))}
             onPress={() => openShade(substitute)}
           />
         ))}
