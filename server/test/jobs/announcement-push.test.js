@@ -1,7 +1,7 @@
 const assert = require('node:assert/strict');
 const { describe, test } = require('node:test');
 const { createAccount, createAnnouncement } = require('../support/factories');
-const { listJobs, sendDuePushes, setUpJobContext } = require('../support/job-context');
+const { listJobs, makeJobsDue, sendDuePushes, setUpJobContext } = require('../support/job-context');
 const { createPhone } = require('../support/push-factories');
 
 const FUTURE_DATE = new Date('2100-01-01T09:00:00Z');

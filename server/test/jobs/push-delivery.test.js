@@ -93,7 +93,7 @@ describe('a failed push', () => {
   test('is retried when the gateway does not answer', async () => {
     await enqueuePush();
 
-    await sendDuePushes(context, () => Promise.reject(new Error('fetch failed')));
+    await sendDuePushes(context, () => Promise.reject(new Error('socket hang up')));
 
     assert.deepEqual(await listRetryDelays(), [10]);
   });
