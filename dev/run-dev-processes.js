@@ -54,10 +54,10 @@ async function runDevProcesses({ isMock }) {
     raw: true,
     env: {
       EXPO_PUBLIC_API_PORT: apiPort,
-      // Otherwise Expo contacts its own services and downloads a debugger as it starts.
       EXPO_OFFLINE: 1,
       EXPO_NO_TELEMETRY: 1,
-      EXPO_UNSTABLE_HEADLESS: 1,
+      // Headless skips the download of a debugger window, but also hides the QR code.
+      EXPO_UNSTABLE_HEADLESS: process.env.EXPO_UNSTABLE_HEADLESS ?? Number(!process.stdout.isTTY),
     },
   };
   const { result } = concurrently([apiCommand, expoCommand], {

@@ -68,7 +68,7 @@ describe('GET /dev/pushes', () => {
 
     const body = await fetchPushes();
 
-    assert.deepEqual(body, { lastId: devApi.sentPushes.length, pushes: [] });
+    assert.deepEqual(body, { lastId: devApi.sentPushes.at(-1).id, pushes: [] });
   });
 });
 
