@@ -9,7 +9,7 @@ const {
   signIn,
 } = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
-const { expect, test } = require('../support/fixtures');
+const { test } = require('../support/fixtures');
 const {
   chooseOption,
   openSeaMistFormula,
@@ -46,40 +46,34 @@ test('formula and its sheets', async ({ page }) => {
   await getLabelled(page, 'Customer or job (optional)').fill('Mrs Kulkarni, bedroom');
   await captureScreen(page, 'formula-label-sheet');
   const labelPage = await printTinLabel(page);
-  await expect(labelPage.getByRole('heading')).toBeVisible();
-  await captureScreen(labelPage, 'formula-label');
+  await captureScreen(labelPage, 'formula-label', labelPage.getByRole('heading'));
   await labelPage.close();
 
   await getButton(page, 'Save').click();
   await captureScreen(page, 'formula-save-sheet');
   await getButton(page, 'Save formula').click();
-  await expect(getText(page, 'Added to Saved formulas')).toBeVisible();
-  await captureScreen(page, 'formula-saved');
+  await captureScreen(page, 'formula-saved', getText(page, 'Added to Saved formulas'));
 
   await getButton(page, 'Hide prices').click();
   await getButton(page, 'Add to cart').click();
-  await expect(getText(page, '4 packs added')).toBeVisible();
-  await captureScreen(page, 'formula-prices-hidden');
+  await captureScreen(page, 'formula-prices-hidden', getText(page, '4 packs added'));
 });
 
 test('formula while loading, failing and offline', async ({ page }) => {
   await holdRequests(page, /^\/shades\//);
   await page.goto(FORMULA_PATH);
-  await expect(getLabelled(page, 'Loading the formula')).toBeVisible();
-  await captureScreen(page, 'formula-loading');
+  await captureScreen(page, 'formula-loading', getLabelled(page, 'Loading the formula'));
   await page.unrouteAll();
 
   await failRequests(page, /^\/formula/);
   await page.reload();
-  await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'formula-error');
+  await captureScreen(page, 'formula-error', getButton(page, 'Try again'));
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
   await waitForLivePrice(page);
 
   await setOffline(page, true);
-  await expect(getText(page, "You're offline")).toBeVisible();
-  await captureScreen(page, 'formula-offline');
+  await captureScreen(page, 'formula-offline', getText(page, "You're offline"));
   await setOffline(page, false);
   await waitForLivePrice(page);
 
@@ -99,12 +93,10 @@ test('formula with a trace amount, then withdrawn', async ({ page, backend }) =>
 
   await backend.pool.query('DELETE FROM formula_lines WHERE shade_id = $1', [SEA_MIST_ID]);
   await chooseOption(page, '4 L');
-  await expect(getText(page, 'Formula not available')).toBeVisible();
-  await captureScreen(page, 'formula-withdrawn');
+  await captureScreen(page, 'formula-withdrawn', getText(page, 'Formula not available'));
 
   await page.reload();
-  await expect(getButton(page, 'Find another shade')).toBeVisible();
-  await captureScreen(page, 'formula-not-available');
+  await captureScreen(page, 'formula-not-available', getButton(page, 'Find another shade'));
 });
 
 test('formula with long names and large amounts', async ({ page, backend }) => {

@@ -10,7 +10,7 @@ const {
   signIn,
 } = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
-const { expect, test } = require('../support/fixtures');
+const { test } = require('../support/fixtures');
 const { openSavedFormulas, waitForLivePrice } = require('../support/formula-actions');
 
 test('saved formulas and their recipes', async ({ page, backend }) => {
@@ -21,12 +21,14 @@ test('saved formulas and their recipes', async ({ page, backend }) => {
   );
   await signIn(page);
   await openSavedFormulas(page);
-  await expect(getText(page, 'Withdrawn')).toBeVisible();
-  await captureScreen(page, 'saved-formulas-content');
+  await captureScreen(page, 'saved-formulas-content', getText(page, 'Withdrawn'));
 
   await getButton(page, /^Mehta villa/).click();
-  await expect(getText(page, 'This formula has been withdrawn')).toBeVisible();
-  await captureScreen(page, 'saved-recipe-withdrawn');
+  await captureScreen(
+    page,
+    'saved-recipe-withdrawn',
+    getText(page, 'This formula has been withdrawn'),
+  );
   await getButton(page, 'Back').click();
 
   await getLabelled(page, 'Customer, job or shade').fill('hotel');
@@ -36,8 +38,7 @@ test('saved formulas and their recipes', async ({ page, backend }) => {
   await getText(page, 'Base price').scrollIntoViewIfNeeded();
   await captureScreen(page, 'formula-changed-recipes');
   await getButton(page, /Recipe saved on/).click();
-  await expect(getButton(page, "Get today's price")).toBeVisible();
-  await captureScreen(page, 'saved-recipe-changed');
+  await captureScreen(page, 'saved-recipe-changed', getButton(page, "Get today's price"));
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
@@ -46,39 +47,36 @@ test('saved formulas and their recipes', async ({ page, backend }) => {
   await getButton(page, 'Show all').click();
 
   await setOffline(page, true);
-  await expect(getText(page, "You're offline")).toBeVisible();
-  await captureScreen(page, 'saved-formulas-offline');
+  await captureScreen(page, 'saved-formulas-offline', getText(page, "You're offline"));
   await getButton(page, /^Mrs Kulkarni/).click();
-  await expect(getText(page, /^As saved on/)).toBeVisible();
-  await captureScreen(page, 'saved-recipe-offline');
+  await captureScreen(page, 'saved-recipe-offline', getText(page, /^As saved on/));
   await getButton(page, 'Back').click();
   await setOffline(page, false);
 
   await getButton(page, /^Delete Mrs Kulkarni/).click();
   await captureScreen(page, 'saved-formulas-delete');
   await getButton(page, 'Delete').click();
-  await expect(getText(page, 'Saved formula deleted')).toBeVisible();
-  await captureScreen(page, 'saved-formulas-deleted');
+  await captureScreen(page, 'saved-formulas-deleted', getText(page, 'Saved formula deleted'));
 });
 
 test('saved formulas while loading, failing and empty', async ({ page }) => {
   await holdRequests(page, /^\/saved-formulas/);
   await signIn(page, NEW_DEALER);
   await openSavedFormulas(page);
-  await expect(getLabelled(page, 'Loading your saved formulas')).toBeVisible();
-  await captureScreen(page, 'saved-formulas-loading');
+  await captureScreen(
+    page,
+    'saved-formulas-loading',
+    getLabelled(page, 'Loading your saved formulas'),
+  );
 
   await failRequests(page, /^\/saved-formulas/);
   await page.reload();
-  await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'saved-formulas-error');
+  await captureScreen(page, 'saved-formulas-error', getButton(page, 'Try again'));
 
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
-  await expect(getText(page, 'No saved formulas yet')).toBeVisible();
-  await captureScreen(page, 'saved-formulas-empty');
+  await captureScreen(page, 'saved-formulas-empty', getText(page, 'No saved formulas yet'));
 
   await page.goto(`/saved-formulas/${randomUUID()}`);
-  await expect(getText(page, 'Recipe not found')).toBeVisible();
-  await captureScreen(page, 'saved-recipe-not-found');
+  await captureScreen(page, 'saved-recipe-not-found', getText(page, 'Recipe not found'));
 });

@@ -1,10 +1,10 @@
 const { expect } = require('@playwright/test');
-const { getButton, getLabelled, getText, openTab } = require('./actions');
+const { getButton, getText, openTab } = require('./actions');
+const { openShade } = require('./shade-actions');
 
 /** Opens the Formula screen of Sea Mist from the Fan decks screen. */
 async function openSeaMistFormula(page) {
-  await getLabelled(page, 'Search every deck by code or name').fill('CO-214');
-  await getButton(page, /, CO-214$/).click();
+  await openShade(page, 'Sea Mist');
   await getButton(page, 'Generate formula').click();
 }
 

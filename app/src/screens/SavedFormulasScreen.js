@@ -88,6 +88,8 @@ export default function SavedFormulasScreen({ navigation }) {
       >
         {() => (
           <List
+            // A new search starts at the top of the list.
+            key={searchText}
             items={matches}
             renderItem={renderItem}
             refetch={query.refetch}

@@ -18,23 +18,30 @@ function rankPacks(packPrices) {
     );
 }
 
-/** One more of `pack` would equal a whole number of `bestValuePack`, which costs no more. */
-function getMaxUsefulQuantity(pack, bestValuePack) {
-  if (pack === bestValuePack) return Infinity;
-  const divisor = getGreatestCommonDivisor(pack.volumeMl, bestValuePack.volumeMl);
-  return bestValuePack.volumeMl / divisor - 1;
+/**
+ * Adds `maxQuantity` to each pack. One pack more would equal a whole number of a better-ranked pack,
+ * which costs no more, so a cheapest mix exists within these limits.
+ */
+function limitQuantities(rankedPacks) {
+  return rankedPacks.map((pack, index) => {
+    const replaceableQuantities = rankedPacks
+      .slice(0, index)
+      .map(({ volumeMl }) => volumeMl / getGreatestCommonDivisor(volumeMl, pack.volumeMl));
+    return { ...pack, maxQuantity: Math.min(...replaceableQuantities) - 1 };
+  });
 }
 
 /** Branch and bound. Returns the quantities of the leading `rankedPacks`; the others are unused. */
 function findCheapestQuantities(rankedPacks, requiredMl) {
   let cheapest = { cost: Infinity, quantities: [] };
 
-  function searchMixes(quantities, missingMl, cost) {
-    const [pack, nextPack] = rankedPacks.slice(quantities.length);
-    const maxQuantity = Math.min(
-      Math.ceil(missingMl / pack.volumeMl),
-      getMaxUsefulQuantity(pack, rankedPacks[0]),
+  function searchMixes([pack, ...laterPacks], missingMl, { cost, quantities }) {
+    const laterCapacityMl = laterPacks.reduce(
+      (sum, later) => sum + later.maxQuantity * later.volumeMl,
+      0,
     );
+    const maxQuantity = Math.min(Math.ceil(missingMl / pack.volumeMl), pack.maxQuantity);
+
     for (let quantity = maxQuantity; quantity >= 0; quantity -= 1) {
       const mix = { cost: cost + quantity * pack.cost, quantities: [...quantities, quantity] };
       const remainingMl = missingMl - quantity * pack.volumeMl;
@@ -42,15 +49,18 @@ function findCheapestQuantities(rankedPacks, requiredMl) {
         if (mix.cost < cheapest.cost) cheapest = mix;
         continue;
       }
-      if (!nextPack) return;
-      // No remaining pack is cheaper per ml than `nextPack`, and the bound rises as `quantity` falls.
-      const lowerBound = mix.cost + (remainingMl * nextPack.cost) / nextPack.volumeMl;
-      if (lowerBound >= cheapest.cost) return;
-      searchMixes(mix.quantities, remainingMl, mix.cost);
+      // A bound that excludes this quantity excludes every lower one too.
+      if (remainingMl > laterCapacityMl) return;
+      const minRemainingCost = (remainingMl * laterPacks[0].cost) / laterPacks[0].volumeMl;
+      if (mix.cost + minRemainingCost >= cheapest.cost) return;
+      searchMixes(laterPacks, remainingMl, mix);
     }
   }
 
-  searchMixes([], requiredMl, 0);
+  // Every mix is a multiple of `stepMl`, so rounding up changes no answer and tightens the bounds.
+  const stepMl = rankedPacks.map(({ volumeMl }) => volumeMl).reduce(getGreatestCommonDivisor);
+  const targetMl = Math.ceil(requiredMl / stepMl) * stepMl;
+  searchMixes(limitQuantities(rankedPacks), targetMl, { cost: 0, quantities: [] });
   return cheapest.quantities;
 }
 

@@ -32,12 +32,3 @@ function serializeComposition({ baseName, lines }) {
 export function hasRecipeChanged(savedRecipe, currentRecipe) {
   return serializeComposition(savedRecipe) !== serializeComposition(currentRecipe);
 }
-
-/** Advice for the colorants that round to 0.00 ml in this pack, or null without any. */
-export function getZeroAmountAdvice({ lines }) {
-  const codes = lines
-    .filter((line) => Number(line.mlPerPack) === 0)
-    .map((line) => line.colorantCode);
-  if (codes.length === 0) return null;
-  return `Too little ${codes.join(' and ')} to measure in this pack. Choose a larger pack for a true match.`;
-}

@@ -33,7 +33,7 @@ export default function ColorantRow({ line, amounts, isPending }) {
         {amounts.map(({ title, text, variant, width }) => (
           <View key={title} style={[styles.amount, { minWidth: width }]}>
             {isPending ? (
-              <Skeleton width={width - spacing.lg} height={20} />
+              <Skeleton width={width - spacing.md} height={20} />
             ) : (
               <AppText variant={variant} isNumeric>
                 {text}
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   },
   colorant: {
     flexGrow: 1,
-    flexBasis: 96,
+    flexBasis: 84,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -2,9 +2,11 @@ import { formatVolume, joinDetails } from '../../utils/format';
 import { hasRecipeChanged } from '../../utils/recipes';
 import Banner from '../Banner';
 import ScrollContent from '../ScrollContent';
+import Section from '../Section';
 import TextButton from '../TextButton';
-import FormulaOptions from './FormulaOptions';
 import FormulaResult from './FormulaResult';
+import PackPicker from './PackPicker';
+import ProductChips from './ProductChips';
 import SavedFormulaLink from './SavedFormulaLink';
 import ShadeHeading from './ShadeHeading';
 
@@ -47,10 +49,8 @@ export default function FormulaContent({
           message={`That product or pack size has been withdrawn. This is ${product.name}, ${formatVolume(packSize.volumeMl)}, instead.`}
         />
       )}
-      <FormulaOptions
-        products={shade.products}
-        selection={selection}
-        packCountField={packCountField}
+      <Section
+        title="Product"
         action={
           <TextButton
             title="How much paint?"
@@ -59,7 +59,10 @@ export default function FormulaContent({
             onPress={onCalculatorPress}
           />
         }
-      />
+      >
+        <ProductChips products={shade.products} selection={selection} />
+      </Section>
+      <PackPicker products={shade.products} selection={selection} packCountField={packCountField} />
       <FormulaResult
         formulaState={formulaState}
         packCount={packCountField.value}

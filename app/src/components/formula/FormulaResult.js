@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectPreferences } from '../../store/preferencesSlice';
 import { getErrorMessage } from '../../utils/errors';
-import { getZeroAmountAdvice } from '../../utils/recipes';
 import Banner from '../Banner';
 import SkeletonCards from '../SkeletonCards';
 import TextButton from '../TextButton';
@@ -10,6 +9,7 @@ import PriceCard from './PriceCard';
 import PriceStatus from './PriceStatus';
 import RecipeCard from './RecipeCard';
 import RecipeComparison from './RecipeComparison';
+import ZeroAmountBanner from './ZeroAmountBanner';
 
 /** The recipe and the price in each status of `useFormula`. */
 export default function FormulaResult({ formulaState, packCount, changedSavedFormula }) {
@@ -56,7 +56,6 @@ export default function FormulaResult({ formulaState, packCount, changedSavedFor
     );
   }
 
-  const zeroAmountAdvice = getZeroAmountAdvice(shownFormula);
   const cardProps = { packCount, isPending: !formula };
   return (
     <>
@@ -70,9 +69,7 @@ export default function FormulaResult({ formulaState, packCount, changedSavedFor
       ) : (
         <RecipeCard recipe={shownFormula} {...cardProps} />
       )}
-      {zeroAmountAdvice && (
-        <Banner tone="accent" icon="eyedrop-outline" message={zeroAmountAdvice} />
-      )}
+      <ZeroAmountBanner lines={shownFormula.lines} />
       {!arePricesHidden && (
         <>
           <PriceCard liveFormula={liveFormula} />

@@ -24,7 +24,12 @@ import TextField from '../TextField';
 import PackMixCard from './PackMixCard';
 
 const MAX_COAT_COUNT = 5;
-const DEFAULT_VALUES = { quantityText: '', coatCount: 2 };
+const FORM_OPTIONS = {
+  defaultValues: { quantityText: '', coatCount: 2 },
+  mode: 'onChange',
+  // The delay, in ms, lets "0" become "0.5" without an error in between.
+  delayError: 800,
+};
 const UNIT_OPTIONS = Object.entries(QUANTITY_UNITS).map(([value, { title }]) => ({ value, title }));
 
 /** `packPrices` is undefined while there is no live price. */
@@ -32,7 +37,7 @@ export default function PaintCalculatorSheet({ shadeId, product, packPrices, onC
   const dispatch = useDispatch();
   const { areaUnit } = useSelector(selectPreferences);
   const { addPacks, isAdding, error } = useAddTintedPacks(shadeId);
-  const { control, handleSubmit, clearErrors } = useForm({ defaultValues: DEFAULT_VALUES });
+  const { control, handleSubmit, clearErrors } = useForm(FORM_OPTIONS);
   const { field: coatCountField } = useController({ control, name: 'coatCount' });
   const quantityText = useWatch({ control, name: 'quantityText' });
 
@@ -57,6 +62,7 @@ export default function PaintCalculatorSheet({ shadeId, product, packPrices, onC
   return (
     <Sheet
       title="How much paint?"
+      isBusy={isAdding}
       onClose={onClose}
       footer={
         <>
@@ -99,7 +105,11 @@ export default function PaintCalculatorSheet({ shadeId, product, packPrices, onC
       <PackMixCard
         requiredMl={requiredMl}
         mix={mix}
-        hint={`Enter the ${isArea ? 'area' : 'litres'} to see the cheapest mix of packs.`}
+        hint={
+          isValid
+            ? 'The mix appears once the price has been checked.'
+            : `Enter the ${isArea ? 'area' : 'litres'} to see the cheapest mix of packs.`
+        }
       />
       <AppText variant="caption" color="textMuted">
         {describeCoverage(product, unit)}

@@ -22,6 +22,7 @@ export default function SaveFormulaSheet({ formulaIds, recipe, jobForm, onClose 
   return (
     <Sheet
       title="Save formula"
+      isBusy={saveFormula.isPending}
       onClose={onClose}
       footer={
         <Button

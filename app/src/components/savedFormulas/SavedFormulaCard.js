@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { formatFullDate } from '../../utils/dates';
 import { formatRecipePack, formatRecipeShade } from '../../utils/recipes';
 import { getSavedFormulaTitle } from '../../utils/savedFormulas';
@@ -11,13 +12,14 @@ import Tag from '../Tag';
 import Touchable from '../Touchable';
 
 export default function SavedFormulaCard({ savedFormula, isDeleteDisabled, onPress, onDelete }) {
+  const { isNarrow } = useWindowSize();
   const { label, recipe, createdAt, isAvailable, isChanged } = savedFormula;
   const title = getSavedFormulaTitle(savedFormula);
 
   return (
     <Card>
       <Touchable onPress={onPress} style={styles.content}>
-        <Swatch hex={recipe.shadeHex} style={styles.swatch} />
+        <Swatch hex={recipe.shadeHex} style={{ width: isNarrow ? 32 : 56 }} />
         <View style={styles.text}>
           <View style={styles.heading}>
             <AppText variant="bodyStrong" numberOfLines={2}>
@@ -52,7 +54,6 @@ export default function SavedFormulaCard({ savedFormula, isDeleteDisabled, onPre
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
-  swatch: { width: 56 },
   text: { flex: 1 },
   heading: { paddingRight: sizes.touchTarget - spacing.lg },
   status: {

@@ -1,17 +1,16 @@
 import { formatFullDate } from '../../utils/dates';
 import { formatItemTitle } from '../../utils/format';
-import { getZeroAmountAdvice } from '../../utils/recipes';
 import Banner from '../Banner';
 import Card from '../Card';
 import RecipeCard from '../formula/RecipeCard';
 import ShadeHeading from '../formula/ShadeHeading';
+import ZeroAmountBanner from '../formula/ZeroAmountBanner';
 import IconTile from '../IconTile';
 import ListRow from '../ListRow';
 import Section from '../Section';
 
 export default function SavedRecipeContent({ savedFormula }) {
   const { label, recipe, createdAt, isAvailable, isChanged } = savedFormula;
-  const zeroAmountAdvice = getZeroAmountAdvice(recipe);
 
   return (
     <>
@@ -45,9 +44,7 @@ export default function SavedRecipeContent({ savedFormula }) {
       <Section title={`As saved on ${formatFullDate(createdAt)}`}>
         <RecipeCard recipe={recipe} />
       </Section>
-      {zeroAmountAdvice && (
-        <Banner tone="accent" icon="eyedrop-outline" message={zeroAmountAdvice} />
-      )}
+      <ZeroAmountBanner lines={recipe.lines} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { html } from './html';
 import { PAGE_SIZES, createDocument } from './layout';
 
 const STYLES = `
-  body { font-size: 9pt; line-height: 1.3; }
+  body { line-height: 1.3; }
   .brand-strip { margin-bottom: 1em; }
   .shade { display: flex; align-items: center; gap: 1em; }
   .shade .swatch { width: 5.4em; height: 5.4em; }
@@ -16,6 +16,18 @@ const STYLES = `
   td { padding: 0.35em 0; }
   td strong { font-size: 1.45em; }
 `;
+
+const MAX_FONT_SIZE = 11.5;
+const CHARACTERS_PER_ROW = 40;
+// The fixed parts of the label in colorant rows, and the rows that fit at a font size of 1 point.
+const FIXED_ROW_COUNT = 13;
+const ROW_CAPACITY = 195;
+
+/** In points. Many colorants or long texts get smaller type, so that they stay on one label. */
+function calculateFontSize(colorantCount, texts) {
+  const rowCount = FIXED_ROW_COUNT + colorantCount + texts.join('').length / CHARACTERS_PER_ROW;
+  return Math.min(MAX_FONT_SIZE, ROW_CAPACITY / rowCount).toFixed(1);
+}
 
 /** A label without prices. `savedAt` marks a saved recipe, which may differ from today's formula. */
 export function createTinLabel({ recipe, jobLabel, firmName, printedAt, savedAt, formatMl }) {
@@ -57,11 +69,17 @@ export function createTinLabel({ recipe, jobLabel, firmName, printedAt, savedAt,
       )}
     </table>
   `;
+  const fontSize = calculateFontSize(recipe.lines.length, [
+    recipe.shadeName,
+    recipe.productName,
+    jobLabel,
+    firmName,
+  ]);
   return createDocument({
     title: `Tin label ${recipe.shadeCode} ${recipe.shadeName}`,
     headerNote: firmName,
     body,
-    styles: STYLES,
+    styles: `${STYLES} body { font-size: ${fontSize}pt; }`,
     pageSize: PAGE_SIZES.label,
   });
 }

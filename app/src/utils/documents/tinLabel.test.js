@@ -23,6 +23,10 @@ function createLabel(overrides) {
   });
 }
 
+function getFontSize({ html }) {
+  return Number(html.match(/body { font-size: ([\d.]+)pt/)[1]);
+}
+
 describe('createTinLabel', () => {
   test.each([
     'Sea Mist',
@@ -48,6 +52,12 @@ describe('createTinLabel', () => {
     const recipe = { ...RECIPE, shadeName: markup, productName: markup };
 
     expect(createLabel({ recipe, jobLabel: markup, firmName: markup }).html).not.toContain('<img');
+  });
+
+  test('uses smaller type for a long job', () => {
+    const longLabel = createLabel({ jobLabel: 'a'.repeat(200) });
+
+    expect(getFontSize(longLabel)).toBeLessThan(getFontSize(createLabel()));
   });
 
   test('has a page of 4 × 6 inches', () => {
