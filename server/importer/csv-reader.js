@@ -5,7 +5,7 @@ const Papa = require('papaparse');
 const { ImportError } = require('./errors');
 
 const MAX_FILE_MEGABYTES = 200;
-const MAX_ROW_COUNT = 2_000_000;
+const MAX_ROW_COUNT = 1_000_000;
 const CHUNK_BYTES = 256 * 1024;
 const MAX_CHUNKS_PER_ROW = 4;
 const SAVE_ADVICE = 'In the spreadsheet, choose Save As and then "CSV UTF-8".';

@@ -10,42 +10,24 @@ const { COLORANT, FAN_DECK, PACK_SIZE, PRODUCT, SHADE } = require('./entities');
 const { FORMULA_STEP } = require('./formula-step');
 const { createUpsertStep } = require('./upsert-step');
 
-const DECK_COLUMN = {
-  name: 'deck',
-  aliases: ['fan_deck', 'deck_name', 'fan_deck_name'],
-  type: CELL_TYPES.text,
-  isKey: true,
-  spelledAs: { table: 'fan_decks', column: 'name' },
-};
-const SHADE_CODE_COLUMN = {
-  name: 'shade_code',
-  aliases: [],
-  type: CELL_TYPES.code,
-  isKey: true,
-  spelledAs: { table: 'shades', column: 'code' },
-};
-const COLORANT_CODE_COLUMN = {
-  name: 'colorant_code',
-  aliases: ['colorant', 'colourant', 'colourant_code'],
-  type: CELL_TYPES.code,
-  isKey: true,
-  spelledAs: { table: 'colorants', column: 'code' },
-};
-const PRODUCT_COLUMN = {
-  name: 'product',
-  aliases: ['product_name'],
-  type: CELL_TYPES.text,
-  isKey: true,
-  spelledAs: { table: 'products', column: 'name' },
-};
+function createKeyColumn(name, type, [table, column], aliases = []) {
+  return { name, aliases, type, isKey: true, spelledAs: { table, column } };
+}
+
+const { code, text } = CELL_TYPES;
+const DECK_COLUMN = createKeyColumn('deck', text, ['fan_decks', 'name'], ['fan_deck', 'deck_name']);
+const SHADE_CODE_COLUMN = createKeyColumn('shade_code', code, ['shades', 'code']);
+const PRODUCT_COLUMN = createKeyColumn('product', text, ['products', 'name'], ['product_name']);
 const BASE_COLUMN = {
-  name: 'base',
-  aliases: ['base_name'],
-  type: CELL_TYPES.text,
-  isKey: true,
+  ...createKeyColumn('base', text, ['products', 'base_name'], ['base_name']),
   emptyValue: '',
-  spelledAs: { table: 'products', column: 'base_name' },
 };
+const COLORANT_CODE_COLUMN = createKeyColumn(
+  'colorant_code',
+  code,
+  ['colorants', 'code'],
+  ['colorant', 'colourant', 'colourant_code'],
+);
 
 function addAlias(column, alias) {
   return { ...column, aliases: [...column.aliases, alias] };

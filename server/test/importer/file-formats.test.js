@@ -135,9 +135,9 @@ describe('unreadable files', () => {
     await assert.rejects(assertImportableFile(filePath), /larger than 200 MB/);
   });
 
-  test('refuses a file above 2,000,000 rows', async () => {
-    const refusal = await getRefusal('colorants', HEADER + '\n'.repeat(2_000_001));
+  test('refuses a file above 1,000,000 rows', async () => {
+    const refusal = await getRefusal('colorants', HEADER + '\n'.repeat(1_000_001));
 
-    assert.match(refusal, /more than 2000000 rows/);
+    assert.match(refusal, /more than 1000000 rows/);
   });
 });
