@@ -24,7 +24,6 @@ test.beforeEach(({ page }) => signIn(page));
 
 test('formula and its sheets', async ({ page }) => {
   await openSeaMistFormula(page);
-  await chooseOption(page, 'Interior Emulsion');
   await waitForLivePrice(page);
   await captureScreen(page, 'formula-one-pack');
   await getLabelled(page, 'Packs').fill('4');
@@ -109,7 +108,6 @@ test('formula with long names and large amounts', async ({ page, backend }) => {
      WHERE name = 'Interior Emulsion'`,
   );
   await page.goto(FORMULA_PATH);
-  await chooseOption(page, /^Interior Emulsion/);
   await chooseOption(page, '20 L');
   await getLabelled(page, 'Packs').fill('999');
   await waitForLivePrice(page);

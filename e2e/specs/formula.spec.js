@@ -25,7 +25,6 @@ async function readCartLines(pool) {
 test.beforeEach(async ({ page }) => {
   await signIn(page, NEW_DEALER);
   await openSeaMistFormula(page);
-  await chooseOption(page, 'Interior Emulsion');
   await waitForLivePrice(page);
 });
 

@@ -7,11 +7,7 @@ const {
   signIn,
 } = require('../support/actions');
 const { expect, test } = require('../support/fixtures');
-const {
-  chooseOption,
-  openSavedFormulas,
-  openSeaMistFormula,
-} = require('../support/formula-actions');
+const { openSavedFormulas, openSeaMistFormula } = require('../support/formula-actions');
 
 const SEA_MIST_CONDITION = "shade_id = (SELECT id FROM shades WHERE code = 'CO-214')";
 
@@ -23,7 +19,6 @@ async function openSavedFormula(page) {
 test.beforeEach(async ({ page }) => {
   await signIn(page, NEW_DEALER);
   await openSeaMistFormula(page);
-  await chooseOption(page, 'Interior Emulsion');
   await getButton(page, 'Save').click();
   await getLabelled(page, 'Customer or job (optional)').fill('Mrs Rao, hall');
   await getButton(page, 'Save formula').click();

@@ -34,7 +34,7 @@ export default function FormulaFooter({ formulaState, packCount, isAdding, onSav
   return (
     <>
       <View accessible style={styles.total}>
-        <View>
+        <View style={styles.totalTitle}>
           <AppText variant="bodyStrong">Total for {formatCount(packCount, 'pack')}</AppText>
           <AppText variant="caption" color="textMuted">
             Before tax
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  totalTitle: { flexGrow: 1, flexBasis: 96 },
   actions: { flexDirection: 'row', gap: spacing.md },
   mainAction: { flex: 1 },
 });
