@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import FanDeckList from '../components/shades/FanDeckList';
 import NoShadeResults from '../components/shades/NoShadeResults';
 import PartialCatalogueBanner from '../components/shades/PartialCatalogueBanner';
 import ShadeGrid from '../components/shades/ShadeGrid';
-import ShadeGridSkeleton from '../components/shades/ShadeGridSkeleton';
 import TabHeader from '../components/TabHeader';
 import Toolbar from '../components/Toolbar';
 import { useIsShortWithKeyboard } from '../hooks/useIsShortWithKeyboard';
@@ -38,23 +36,19 @@ export default function FanDecksScreen() {
         {isSearching && <PartialCatalogueBanner catalogue={catalogue} />}
       </Toolbar>
       {isSearching ? (
-        <QueryContent query={catalogue} subject="the shades" skeleton={<ShadeGridSkeleton />}>
-          {() => (
-            <ShadeGrid
-              shades={results}
+        <ShadeGrid
+          query={catalogue}
+          shades={results}
+          searchText={searchText}
+          onShadePress={openShade}
+          empty={
+            <NoShadeResults
               searchText={searchText}
-              onShadePress={openShade}
-              refetch={catalogue.refetch}
-              empty={
-                <NoShadeResults
-                  searchText={searchText}
-                  clearTitle="Browse the decks"
-                  onSearchClear={() => setSearchText('')}
-                />
-              }
+              clearTitle="Browse the decks"
+              onSearchClear={() => setSearchText('')}
             />
-          )}
-        </QueryContent>
+          }
+        />
       ) : (
         <FanDeckList refetch={catalogue.refetch} />
       )}

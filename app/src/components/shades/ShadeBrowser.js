@@ -2,14 +2,12 @@ import { useMemo, useState } from 'react';
 import { useIsShortWithKeyboard } from '../../hooks/useIsShortWithKeyboard';
 import { useShadeSearch } from '../../hooks/useShadeSearch';
 import { filterByColorFamily } from '../../utils/colorFamilies';
-import QueryContent from '../QueryContent';
 import ScrollContent from '../ScrollContent';
 import SearchField from '../SearchField';
 import Toolbar from '../Toolbar';
 import ColorFamilyChips from './ColorFamilyChips';
 import NoShadeResults from './NoShadeResults';
 import ShadeGrid from './ShadeGrid';
-import ShadeGridSkeleton from './ShadeGridSkeleton';
 
 /**
  * A search field, colour-family chips and a grid over a query's shades, with every state. `empty`
@@ -39,24 +37,20 @@ export default function ShadeBrowser({ query, empty, ...gridProps }) {
           <ColorFamilyChips shades={shades} value={family} onChange={setFamily} />
         )}
       </Toolbar>
-      <QueryContent query={query} subject="the shades" skeleton={<ShadeGridSkeleton />}>
-        {() => (
-          <ShadeGrid
-            shades={results}
+      <ShadeGrid
+        query={query}
+        shades={results}
+        searchText={searchText}
+        family={family}
+        empty={
+          <NoShadeResults
             searchText={searchText}
-            family={family}
-            refetch={query.refetch}
-            empty={
-              <NoShadeResults
-                searchText={searchText}
-                onSearchClear={() => setSearchText('')}
-                onFamilyClear={family && (() => setFamily(null))}
-              />
-            }
-            {...gridProps}
+            onSearchClear={() => setSearchText('')}
+            onFamilyClear={family && (() => setFamily(null))}
           />
-        )}
-      </QueryContent>
+        }
+        {...gridProps}
+      />
     </>
   );
 }
