@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { setMaxListeners } from 'node:events';
 import './failOnConsoleOutput';
 
 // FlashList's setup replaces the list with an export that the package does not have.
@@ -22,5 +23,8 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-haptics');
 jest.mock('expo-splash-screen');
+
+// Every request of a session listens to one abort signal, and Node warns above 10 listeners.
+setMaxListeners(100);
 
 configure({ asyncUtilTimeout: 15000 });
