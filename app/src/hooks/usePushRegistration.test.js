@@ -7,6 +7,7 @@ import {
   server,
   setAppState,
   setOffline,
+  signIn,
   waitUntilIdle,
 } from '../../test/appHarness';
 
@@ -23,6 +24,20 @@ describe('the push token', () => {
     await renderScreen('More');
 
     await expectStoredToken('fake-token');
+  });
+
+  test('is stored for the next account that signs in', async () => {
+    const secondAccount = server.data.accounts[1];
+    await renderScreen('More');
+    await expectStoredToken('fake-token');
+    await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
+
+    await signIn(secondAccount);
+
+    await waitFor(() =>
+      expect(server.data.pushTokens).toMatchObject([{ accountId: secondAccount.id }]),
+    );
   });
 
   test('is not requested before the dealer has agreed', async () => {

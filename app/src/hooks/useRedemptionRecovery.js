@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchRedemptions } from '../services/api/rewards';
-import { invalidateAccount } from './useAccount';
-import { useIdempotencyRecovery } from './useIdempotentRequest';
+import { invalidateAccount, useAccount } from './useAccount';
+import { invalidateIdempotencyLookups, useIdempotencyRecovery } from './useIdempotentRequest';
 import { invalidateRewards } from './useRewards';
 import { useShowRedemption } from './useShowRedemption';
 
@@ -11,6 +12,12 @@ export function useRedemptionRecovery() {
   const { apiClient } = useServices();
   const queryClient = useQueryClient();
   const showRedemption = useShowRedemption();
+  const pointsBalance = useAccount().data?.pointsBalance;
+
+  // A redemption changes the balance, so a lookup that failed or ran too early is repeated then.
+  useEffect(() => {
+    invalidateIdempotencyLookups(queryClient);
+  }, [pointsBalance, queryClient]);
 
   useIdempotencyRecovery({
     kind: 'redemption',

@@ -12,10 +12,15 @@ import {
 } from '../../test/appHarness';
 import { confirmRedemption, renderGiftDetail } from '../../test/rewardActions';
 
+/** Loses the response, and fails both requests that would reveal the outcome. */
 async function redeemWithUnknownOutcome() {
+  await pressButton('Redeem');
+  await screen.findByText('Redeem 200 points?');
+  await waitUntilIdle();
   server.faults.dropNextResponse('POST /redemptions');
   server.faults.failNext('GET /redemptions');
-  await confirmRedemption();
+  server.faults.failNext('GET /me');
+  await pressButton('Yes, redeem');
   await waitFor(() => expect(findRequests('GET /redemptions')[0]?.status).toBe(500));
   await waitUntilIdle();
 }
@@ -49,6 +54,15 @@ describe('a redemption whose response was lost', () => {
     await expectRecoveredRedemption();
   });
 
+  test('is shown when the lower balance arrives', async () => {
+    await redeemWithUnknownOutcome();
+    await pressButton('Not now');
+
+    await pressButton('Back');
+
+    await expectRecoveredRedemption();
+  });
+
   test('is shown after the app was killed during the request', async () => {
     const releaseRequest = server.faults.holdNext('POST /redemptions');
     await confirmRedemption();
@@ -65,6 +79,7 @@ describe('a redemption whose response was lost', () => {
     const secondGift = createGift({ name: 'Cap', pointsCost: 50 });
     server.data.gifts.push(secondGift);
     await redeemWithUnknownOutcome();
+    server.faults.holdNext('GET /redemptions');
     await pressButton('Not now');
     await navigateTo('GiftDetail', { giftId: secondGift.id });
 

@@ -51,8 +51,8 @@ describe('the quantity', () => {
 
 describe('Redeem', () => {
   test.each([
-    ['Not enough points', { pointsCost: 501 }, 'You need 1 more point for this gift.'],
-    ['Out of stock', { stock: 0 }, 'Check back later, or choose another gift.'],
+    ['Not enough points', { pointsCost: 501 }, 'You need 1 more point.'],
+    ['Out of stock', { stock: 0 }, 'Please check back later.'],
   ])('is disabled with the reason "%s"', async (reason, giftOverrides, advice) => {
     await renderGiftDetail(giftOverrides);
 

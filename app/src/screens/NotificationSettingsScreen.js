@@ -28,20 +28,20 @@ export default function NotificationSettingsScreen() {
                   field="notifyOrders"
                   icon="receipt"
                   title="Orders"
-                  subtitle="Confirmed, dispatched, delivered or cancelled"
+                  subtitle="Each step, through to delivery"
                 />
                 <NotificationSwitch
                   account={account}
                   field="notifyAnnouncements"
                   icon="megaphone"
                   title="News and offers"
-                  subtitle="Promotions, new products and announcements"
+                  subtitle="Everything new in Updates"
                 />
               </Card>
             )}
           </InlineQueryContent>
           <AppText variant="caption" color="textMuted">
-            These choices apply to every phone signed in to your account.
+            These choices apply to all your signed-in phones.
           </AppText>
         </Section>
       </ScrollContent>

@@ -30,7 +30,7 @@ describe('the balance', () => {
   });
 
   test('is refetched when another section opens', async () => {
-    await pressControl('radio', 'History');
+    await pressControl('radio', 'Statement');
 
     expect(await screen.findByLabelText('Points balance, 2,480')).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('history', () => {
 
     await renderScreen('Rewards', { section: 'history' });
 
-    expect(await screen.findByText('400 points refunded')).toBeOnTheScreen();
+    expect(await screen.findByText('400 refunded')).toBeOnTheScreen();
   });
 });
 

@@ -16,7 +16,7 @@ import {
 
 const PROMOTION_TITLE = 'Monsoon offer on exterior paints';
 
-async function pullToRefresh() {
+function pullToRefresh() {
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 }
 
@@ -91,7 +91,7 @@ describe('UpdatesScreen', () => {
     await waitUntilIdle();
     server.faults.failNext('GET /announcements');
 
-    await pullToRefresh();
+    pullToRefresh();
 
     expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
     expect(screen.getByText(PROMOTION_TITLE)).toBeOnTheScreen();

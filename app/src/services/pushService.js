@@ -18,6 +18,12 @@ function getPermissionState({ status, granted, canAskAgain }) {
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 function convertNotification({ request }) {
   const { data, title, body } = request.content;
   return { ...data, title, body };
@@ -40,6 +46,7 @@ export function createPushService() {
 
     /** Resolves with "granted", "denied", or "undetermined" while the system can still ask. */
     async permissionState() {
+      if (await isChannelBlocked()) return 'denied';
       return getPermissionState(await Notifications.getPermissionsAsync());
     },
 

@@ -6,6 +6,9 @@ import { createPushService } from './pushService';
 jest.mock('expo-notifications');
 // jest-expo otherwise reports Expo Go, where importing expo-notifications logs a warning.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// jest-expo has no mocks for these two Android modules.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
@@ -28,6 +31,7 @@ function storeResponse(response) {
 beforeEach(() => {
   jest.clearAllMocks();
   storeResponse(null);
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
   Notifications.getPermissionsAsync.mockResolvedValue(UNDETERMINED);
   Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'native-token' });
@@ -48,6 +52,17 @@ describe('permissionState', () => {
     Notifications.getPermissionsAsync.mockResolvedValue(permissions);
 
     expect(await createPushService().permissionState()).toBe(expected);
+  });
+
+  test('is denied when the channel is blocked, on Android only', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+    Notifications.getNotificationChannelAsync.mockResolvedValue({
+      importance: Notifications.AndroidImportance.NONE,
+    });
+
+    const permission = await createPushService().permissionState();
+
+    expect(permission).toBe(Platform.select({ android: 'denied', ios: 'granted' }));
   });
 });
 
@@ -154,12 +169,12 @@ describe('events', () => {
   });
 
   test.each([
-    ['onToken', 'addPushTokenListener'],
-    ['onReceive', 'addNotificationReceivedListener'],
-    ['onOpen', 'addNotificationResponseReceivedListener'],
-  ])('%s returns the function that removes its listener', (methodName, addListenerName) => {
+    ['onToken', Notifications.addPushTokenListener],
+    ['onReceive', Notifications.addNotificationReceivedListener],
+    ['onOpen', Notifications.addNotificationResponseReceivedListener],
+  ])('%s returns the function that removes its listener', (methodName, addListener) => {
     const subscription = { remove: jest.fn() };
-    Notifications[addListenerName].mockReturnValue(subscription);
+    addListener.mockReturnValue(subscription);
     const unsubscribe = createPushService()[methodName](handler);
 
     unsubscribe();

@@ -13,7 +13,7 @@ const STATES = {
     icon: 'checkmark-circle',
     tone: 'success',
     title: 'Notifications are on',
-    message: 'This phone gets the ones that you choose below.',
+    message: 'Choose which ones you get below.',
   },
   undetermined: {
     icon: 'notifications',

@@ -22,7 +22,7 @@ export default function PushPrompt() {
       <ListRow
         leading={<IconTile icon="notifications" />}
         title="Know when your order moves"
-        subtitle="Get a notification at each step, and for new offers."
+        subtitle="Get a notification at each step, and when there's a new offer."
       />
       <View style={styles.actions}>
         <TextButton title="Not now" color="textMuted" onPress={dismissPrompt} />

@@ -6,6 +6,8 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import AppText from '../AppText';
 import Logo from '../Logo';
 
+const MAX_HERO_TEXT_LENGTH = 6;
+
 export default function PointsBalanceCard() {
   const { data: account } = useAccount();
   const { formatNumber } = useFormatters();
@@ -23,7 +25,7 @@ export default function PointsBalanceCard() {
           Points balance
         </AppText>
         <AppText
-          variant={isShort ? 'display' : 'hero'}
+          variant={isShort || balance?.length > MAX_HERO_TEXT_LENGTH ? 'display' : 'hero'}
           color="textInverse"
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefetchWithAccount } from '../../hooks/useRefetchWithAccount';
@@ -36,6 +38,7 @@ export default function PointsStatement() {
       refetch={refetch}
       subject="your statement"
       gap={0}
+      contentContainerStyle={styles.list}
       renderItem={renderTransaction}
       skeleton={<SkeletonCards count={6} thumbnailSize={34} />}
       header={
@@ -59,3 +62,7 @@ export default function PointsStatement() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: spacing.lg, paddingTop: spacing.xs },
+});

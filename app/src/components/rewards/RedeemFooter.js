@@ -27,8 +27,8 @@ export default function RedeemFooter({ offer, quantity, onRedeem }) {
           title={describeRedemptionLimit(limit)}
           message={
             limit.limitedBy === 'stock'
-              ? 'Check back later, or choose another gift.'
-              : `You need ${formatCount(gift.pointsCost - pointsBalance, 'more point')} for this gift.`
+              ? 'Please check back later.'
+              : `You need ${formatCount(gift.pointsCost - pointsBalance, 'more point')}.`
           }
         />
       )}

@@ -9,9 +9,12 @@ import RemoteImage from '../RemoteImage';
 import StatusChip from '../StatusChip';
 
 export default function RedemptionCard({ redemption, isHighlighted }) {
-  const { formatCount } = useFormatters();
+  const { formatCount, formatNumber } = useFormatters();
   const { giftImageUrl, pointsSpent, status, statusNote, createdAt } = redemption;
-  const pointsText = formatCount(pointsSpent, 'point');
+  const pointsText =
+    status === 'Rejected'
+      ? `${formatNumber(pointsSpent)} refunded`
+      : formatCount(pointsSpent, 'point');
 
   return (
     <Card accessible style={[styles.card, isHighlighted && styles.highlighted]}>
@@ -22,7 +25,7 @@ export default function RedemptionCard({ redemption, isHighlighted }) {
           <View style={styles.statusRow}>
             <View>
               <AppText variant="captionStrong" color="accent">
-                {status === 'Rejected' ? `${pointsText} refunded` : pointsText}
+                {pointsText}
               </AppText>
               <AppText variant="caption" color="textMuted">
                 {formatDay(createdAt)}

@@ -20,7 +20,7 @@ export default function RedemptionHistory({ highlightedId, onBrowseGifts }) {
     <QueryList
       query={redemptionsQuery}
       refetch={refetch}
-      subject="your gift requests"
+      subject="your history"
       renderItem={renderRedemption}
       skeleton={<SkeletonCards thumbnailSize={52} />}
       empty={
