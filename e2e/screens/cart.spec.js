@@ -123,7 +123,7 @@ test('100 lines with long names and a large total', async ({ page, backend }) =>
   await signIn(page);
   await openCategory(page, 'Primers');
   await getButton(page, 'View cart').waitFor();
-  await getButton(page, 'Add Exterior Primer, 1 L').click();
+  await getButton(page, 'Add Wall Primer, 1 L').click();
   await captureScreen(page, 'cart-line-limit', getText(page, /^A cart holds up to 100 lines/));
 
   await page.goto('/cart');

@@ -62,7 +62,8 @@ test('long names and large amounts', async ({ page, backend }) => {
   await backend.pool.query(`
     UPDATE products SET category = 'Interior emulsions, distempers and decorative wall finishes'
     WHERE category = 'Interior';
-    UPDATE products SET name = 'Advanced Anti-Bacterial Washable Luxury Silk Sheen Emulsion', image_url = NULL
+    UPDATE products SET name = 'Advanced Anti-Bacterial Washable Luxury Silk Sheen Emulsion',
+      image_url = NULL, sort_order = -1
     WHERE name = 'Acrylic Distemper';
     UPDATE pack_sizes SET base_price = 9999999.99 WHERE volume_ml = 5000`);
   await signIn(page);

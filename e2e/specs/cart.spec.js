@@ -101,13 +101,13 @@ test('a dealer orders stock from the Shop', async ({ page, backend }) => {
   await signIn(page);
   await openCategory(page, 'Primers');
 
-  await getButton(page, 'Add Exterior Primer, 4 L').click();
-  await getButton(page, 'Increase Packs of Exterior Primer, 4 L').click({ clickCount: 9 });
+  await getButton(page, 'Add Wall Primer, 4 L').click();
+  await getButton(page, 'Increase Packs of Wall Primer, 4 L').click({ clickCount: 9 });
   await getButton(page, 'View cart').click();
   await placeOrder(page);
 
-  // 10 packs at 910.00, with 18% tax.
-  expect(await listPlacedOrders(backend.pool)).toMatchObject([{ total: '10738.00' }]);
+  // 10 packs at 790.00, with 18% tax.
+  expect(await listPlacedOrders(backend.pool)).toMatchObject([{ total: '9322.00' }]);
 });
 
 test('a price change needs a second tap', async ({ page, backend }) => {

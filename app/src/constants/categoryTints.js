@@ -1,2 +1,2 @@
 /** The backgrounds of the Shop's category pictures, repeated in this order. */
-export const CATEGORY_TINTS = ['#E3EEEB', '#F8E7E1', '#E3EAF4', '#EAEBEE', '#F4EADB', '#E0EEF7'];
+export const CATEGORY_TINTS = ['#E3EEEB', '#F8E7E1', '#E3EAF4', '#F4EADB', '#EAEBEE', '#E0EEF7'];

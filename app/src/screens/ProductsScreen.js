@@ -4,9 +4,8 @@ import EmptyState from '../components/EmptyState';
 import QueryContent from '../components/QueryContent';
 import Screen from '../components/Screen';
 import CartBar from '../components/shop/CartBar';
-import { PRODUCT_PICTURE_SIZE } from '../components/shop/ProductCard';
 import ProductList from '../components/shop/ProductList';
-import SkeletonCards from '../components/SkeletonCards';
+import ProductListSkeleton from '../components/shop/ProductListSkeleton';
 import StackHeader from '../components/StackHeader';
 import { useCartLineCount } from '../hooks/useCart';
 import { useShopProducts } from '../hooks/useShopProducts';
@@ -28,11 +27,7 @@ export default function ProductsScreen({ navigation, route }) {
       offlineMessage="Connect to add to your cart."
     >
       <SyncFailureBanner />
-      <QueryContent
-        query={productsQuery}
-        subject="the products"
-        skeleton={<SkeletonCards thumbnailSize={PRODUCT_PICTURE_SIZE} lineCount={3} count={6} />}
-      >
+      <QueryContent query={productsQuery} subject="the products" skeleton={<ProductListSkeleton />}>
         {(products) => (
           <ProductList
             products={filterByCategory(products, category)}

@@ -5,7 +5,7 @@ import {
   setSyncFailed,
 } from '../store/cartDraftSlice';
 import { selectIdempotencyKey } from '../store/idempotencyKeysSlice';
-import { addItems, applyEdits, hasQuantities } from '../utils/cartLines';
+import { addItems, applyEdits, findLine, hasQuantities } from '../utils/cartLines';
 import { ApiError, isRejection } from '../utils/errors';
 import { replaceCart } from './api/cart';
 import { fetchOrders } from './api/orders';
@@ -16,12 +16,13 @@ const REFUSED_EDIT_CODES = ['item_unavailable', 'line_limit', 'quantity_limit'];
 const UNKNOWN_OUTCOME_MESSAGE =
   "We couldn't confirm that. Check your cart before you add it again.";
 
-/** Replaces the lines with `changeLines(lines)`. On `cart_changed` it starts from the returned cart. */
-async function writeLines(services, changeLines) {
+/** Replaces the lines with `getLines(cart)`. On `cart_changed` it starts from the returned cart. */
+async function writeLines(services, getLines) {
   const { apiClient, queryClient } = services;
   let cart = await loadCart(services);
   for (let attemptCount = 1; ; attemptCount += 1) {
-    const items = changeLines(cart.items).map(({ packSizeId, shadeId, quantity }) => ({
+    const lines = await getLines(cart);
+    const items = lines.map(({ packSizeId, shadeId, quantity }) => ({
       packSizeId,
       shadeId,
       quantity,
@@ -37,9 +38,22 @@ async function writeLines(services, changeLines) {
   }
 }
 
+/** After a checkout without a response, the user may have edited lines that are already ordered. */
+async function excludeOrderedEdits({ apiClient, store }, edits) {
+  const idempotencyKey = selectIdempotencyKey(store.getState(), 'order');
+  if (idempotencyKey !== null) {
+    const { items: orders } = await fetchOrders(apiClient, { idempotencyKey });
+    if (orders.length > 0) store.dispatch(clearOrderedDraft());
+  }
+  const draftLines = selectCartEdits(store.getState()).map((edit) => edit.line);
+  return edits.filter((edit) => findLine(draftLines, edit.line));
+}
+
 async function sendEdits(services, edits, onEditRefused) {
   try {
-    await writeLines(services, (lines) => applyEdits(lines, edits));
+    await writeLines(services, async (cart) =>
+      applyEdits(cart.items, await excludeOrderedEdits(services, edits)),
+    );
   } catch (error) {
     if (!REFUSED_EDIT_CODES.includes(error.code)) throw error;
     if (edits.length > 1) return sendEditsSeparately(services, edits, onEditRefused);
@@ -55,28 +69,17 @@ async function sendEditsSeparately(services, edits, onEditRefused) {
   }
 }
 
-/** After a checkout without a response, the user may have edited lines that are already ordered. */
-async function discardOrderedEdits({ apiClient, queryClient, store }) {
-  const idempotencyKey = selectIdempotencyKey(store.getState(), 'order');
-  if (idempotencyKey === null) return;
-  const { items: orders } = await fetchOrders(apiClient, { idempotencyKey });
-  if (orders.length === 0) return;
-  store.dispatch(clearOrderedDraft());
-  invalidateCart(queryClient);
-}
-
 /**
  * Sends the draft's edits. One that the server refuses is dropped and passed to
  * `onEditRefused(edit, error)`. After any other failure the edits stay in the draft.
  */
 export async function sendDraftEdits(services, onEditRefused) {
   const { store } = services;
-  if (selectCartEdits(store.getState()).length === 0) return;
+  const edits = selectCartEdits(store.getState());
+  if (edits.length === 0) return;
   store.dispatch(setSyncFailed(false));
   try {
-    await discardOrderedEdits(services);
-    const edits = selectCartEdits(store.getState());
-    if (edits.length > 0) await sendEdits(services, edits, onEditRefused);
+    await sendEdits(services, edits, onEditRefused);
   } catch (error) {
     store.dispatch(setSyncFailed(true));
     throw error;
@@ -90,18 +93,17 @@ export function createUnknownOutcomeError({ message, status }) {
 
 /** Adds to the server's quantities. After an unknown outcome it reads the cart and never resends. */
 export async function addItemsToCart(services, items) {
-  await loadCart(services);
-  let sentLines;
+  let baseCart = await loadCart(services);
   try {
-    await writeLines(services, (lines) => {
-      sentLines = addItems(lines, items);
-      return sentLines;
+    await writeLines(services, (cart) => {
+      baseCart = cart;
+      return addItems(cart.items, items);
     });
   } catch (error) {
     if (isRejection(error)) throw error;
-    const cart = await reloadCart(services).catch(() => {
-      throw createUnknownOutcomeError(error);
-    });
-    if (!hasQuantities(cart.items, sentLines)) throw error;
+    const cart = await reloadCart(services).catch(() => null);
+    if (cart?.version === baseCart.version) throw error;
+    const isAdded = cart && hasQuantities(cart.items, addItems(baseCart.items, items));
+    if (!isAdded) throw createUnknownOutcomeError(error);
   }
 }

@@ -17,7 +17,7 @@ export const cartDraftSlice = createSlice({
     editLine(state, { payload: { line, quantity, insertIndex } }) {
       const edit = findEdit(state.edits, line);
       if (edit) {
-        const isAddition = edit.isAddition && quantity > edit.quantity;
+        const isAddition = edit.isAddition && quantity > line.quantity;
         Object.assign(edit, { quantity, isAddition, insertIndex: insertIndex ?? edit.insertIndex });
       } else {
         state.edits.push({ line, quantity, isAddition: line.quantity === 0, insertIndex });

@@ -38,7 +38,7 @@ describe('cartDraftSlice', () => {
   test('keeps a new line an addition while it is raised', () => {
     const edits = reduceEdits(
       editLine({ line: newLine, quantity: 1 }),
-      editLine({ line: newLine, quantity: 2 }),
+      editLine({ line: { ...newLine, quantity: 1 }, quantity: 2 }),
     );
 
     expect(edits).toMatchObject([{ isAddition: true }]);
@@ -47,7 +47,7 @@ describe('cartDraftSlice', () => {
   test('makes an addition a plain target once it is lowered', () => {
     const edits = reduceEdits(
       editLine({ line: newLine, quantity: 3 }),
-      editLine({ line: newLine, quantity: 2 }),
+      editLine({ line: { ...newLine, quantity: 3 }, quantity: 2 }),
     );
 
     expect(edits).toMatchObject([{ isAddition: false }]);

@@ -1,30 +1,17 @@
 import { normalizeSearchText } from './searchText';
 
-/** Prefers a tintable product, then the one with the most pack sizes. */
-function findCoverImageUrl(products) {
-  const [coverProduct] = products
-    .filter((product) => product.imageUrl)
-    .sort(
-      (first, second) =>
-        second.tintable - first.tintable || second.packSizes.length - first.packSizes.length,
-    );
-  return coverProduct?.imageUrl ?? null;
-}
-
 export function filterByCategory(products, categoryName) {
   return products.filter((product) => product.category === categoryName);
 }
 
-/** Returns `{ name, productCount, imageUrl }` for each category, the largest first. */
+/** Returns `{ name, productCount, imageUrl }` for each category, in the order of `products`. */
 export function listCategories(products) {
-  const names = [...new Set(products.map((product) => product.category))].sort();
-  return names
-    .map((name) => {
-      const categoryProducts = filterByCategory(products, name);
-      const imageUrl = findCoverImageUrl(categoryProducts);
-      return { name, productCount: categoryProducts.length, imageUrl };
-    })
-    .sort((first, second) => second.productCount - first.productCount);
+  const names = [...new Set(products.map((product) => product.category))];
+  return names.map((name) => {
+    const categoryProducts = filterByCategory(products, name);
+    const imageUrl = categoryProducts.find((product) => product.imageUrl)?.imageUrl;
+    return { name, productCount: categoryProducts.length, imageUrl };
+  });
 }
 
 /** Each word must occur in the name, the base or the category, in any order. */

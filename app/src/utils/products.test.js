@@ -2,26 +2,19 @@ import { createProduct } from '../../../dev/mock-server/fixtures';
 import { listCategories, searchProducts } from './products';
 
 describe('listCategories', () => {
-  test('orders categories by product count, then by name', () => {
-    const products = ['Wood', 'Primers', 'Enamels', 'Primers'].map((category) =>
-      createProduct({ category }),
-    );
+  test("counts each category's products and keeps the catalogue's order", () => {
+    const products = ['Wood', 'Primers', 'Primers'].map((category) => createProduct({ category }));
 
     expect(listCategories(products)).toMatchObject([
-      { name: 'Primers', productCount: 2 },
-      { name: 'Enamels', productCount: 1 },
       { name: 'Wood', productCount: 1 },
+      { name: 'Primers', productCount: 2 },
     ]);
   });
 
-  test('takes the picture from a tintable product that has one', () => {
-    const products = [
-      createProduct({ imageUrl: '/ready-mixed.png' }),
-      createProduct({ tintable: true, imageUrl: null }),
-      createProduct({ tintable: true, imageUrl: '/tintable.png' }),
-    ];
+  test('takes the picture from the first product that has one', () => {
+    const products = [null, '/a.png', '/b.png'].map((imageUrl) => createProduct({ imageUrl }));
 
-    expect(listCategories(products)[0].imageUrl).toBe('/tintable.png');
+    expect(listCategories(products)[0].imageUrl).toBe('/a.png');
   });
 });
 

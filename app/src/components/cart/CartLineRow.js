@@ -16,6 +16,7 @@ import LineStepper from './LineStepper';
 import UnitPrice from './UnitPrice';
 
 const THUMBNAIL_SIZE = 48;
+const NARROW_THUMBNAIL_SIZE = 36;
 
 function CartLineRow({ line, index, isLast, previousUnitPrice, isDisabled }) {
   const editCart = useEditCart();
@@ -39,7 +40,11 @@ function CartLineRow({ line, index, isLast, previousUnitPrice, isDisabled }) {
   return (
     <CardSegment isFirst={index === 0} isLast={isLast} style={styles.row}>
       <View style={styles.item}>
-        <ItemThumbnail shadeHex={line.shadeHex} imageUrl={line.imageUrl} size={THUMBNAIL_SIZE} />
+        <ItemThumbnail
+          shadeHex={line.shadeHex}
+          imageUrl={line.imageUrl}
+          size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+        />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           {details !== '' && (
@@ -82,7 +87,8 @@ export default memo(CartLineRow);
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md, paddingLeft: spacing.lg },
   item: { flexDirection: 'row' },
-  text: { flex: 1, justifyContent: 'center', marginLeft: spacing.md },
+  // The text may run into the blank margin of the remove button.
+  text: { flex: 1, justifyContent: 'center', marginLeft: spacing.md, marginRight: -spacing.md },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,7 +41,7 @@ export default function CheckoutBanner({ checkout }) {
   return (
     <CartBanner
       title="We couldn't finish your order"
-      message="Your cart is saved. Trying again won't order it twice."
+      message="Your cart is saved and won't be ordered twice."
       action={{ title: 'Try again', isDisabled: !canSubmit, onPress: submitOrder }}
     />
   );

@@ -1,6 +1,6 @@
 import { useCart, useEditCart } from '../../hooks/useCart';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatItemTitle } from '../../utils/format';
+import { formatLineLabel } from '../../utils/cartLines';
 import CartBanner from './CartBanner';
 
 export default function UnavailableLinesBanner() {
@@ -8,7 +8,7 @@ export default function UnavailableLinesBanner() {
   const { formatCount } = useFormatters();
   const lines = useCart().items.filter((line) => !line.isAvailable);
   const isSingle = lines.length === 1;
-  const subject = isSingle ? formatItemTitle(lines[0]) : formatCount(lines.length, 'item');
+  const subject = isSingle ? formatLineLabel(lines[0]) : formatCount(lines.length, 'item');
   const actionTitle = isSingle ? 'Remove it' : 'Remove them';
 
   function removeLines() {

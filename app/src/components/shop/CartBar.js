@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useCart } from '../../hooks/useCart';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import AppText from '../AppText';
 import Button from '../Button';
 
@@ -10,6 +11,7 @@ import Button from '../Button';
 export default function CartBar() {
   const navigation = useNavigation();
   const { formatCount, formatCurrency } = useFormatters();
+  const { isNarrow } = useWindowSize();
   const { items, subtotal } = useCart();
   const caption = `${formatCount(items.length, 'item')}, before tax`;
 
@@ -19,7 +21,7 @@ export default function CartBar() {
         <AppText variant="caption" color="textMuted">
           {caption}
         </AppText>
-        <AppText variant="amount" isNumeric>
+        <AppText variant={isNarrow ? 'heading' : 'amount'} isNumeric>
           {formatCurrency(subtotal)}
         </AppText>
       </View>

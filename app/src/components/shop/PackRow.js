@@ -3,6 +3,7 @@ import { spacing } from '../../constants/theme';
 import { useCart, useEditCart } from '../../hooks/useCart';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { findLine, formatLineLabel } from '../../utils/cartLines';
 import { formatVolume } from '../../utils/format';
 import { createUntintedLine } from '../../utils/products';
@@ -14,13 +15,14 @@ import AddPackButton from './AddPackButton';
 export default function PackRow({ product, packSize }) {
   const { formatCurrency } = useFormatters();
   const isOffline = useIsOffline();
+  const { isNarrow } = useWindowSize();
   const editCart = useEditCart();
   const newLine = createUntintedLine(product, packSize);
   const cartLine = useCart((cart) => findLine(cart.items, newLine));
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.text}>
+      <View accessible style={[styles.text, !isNarrow && styles.inlineText]}>
         <AppText variant="bodyStrong" style={styles.volume}>
           {formatVolume(packSize.volumeMl)}
         </AppText>
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 7,
   },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  volume: { minWidth: 56 },
+  text: { flex: 1 },
+  inlineText: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  volume: { minWidth: 64 },
 });
