@@ -4,13 +4,13 @@ const {
   getButton,
   getLabelled,
   getText,
-  holdRequests,
   openTab,
   setOffline,
   signIn,
 } = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
+const { REQUEST_STATES } = require('../support/request-states');
 const {
   paintZones,
   selectOption,
@@ -20,6 +20,7 @@ const {
 } = require('../support/visualize-actions');
 
 const ROOM_NAMES = ['Living room', 'Bedroom', 'Kitchen', 'Dining room', 'Study', 'House front'];
+const A4_VIEWPORT = { width: 794, height: 1123 };
 const PALE_SCHEME = { Ceiling: 'Chalk', Trim: 'Jasmine', Walls: 'Sea Mist' };
 const DARK_SCHEME = { Ceiling: 'Raw Silk', Trim: 'Turmeric', Walls: 'Indigo Vat' };
 const LONG_SHADE_NAME = 'Early Morning Sea Mist over the Konkan Coast before the Rain';
@@ -64,6 +65,7 @@ test('a new account paints, compares, shares and saves', async ({ page }) => {
   await getButton(page, 'Close').click();
 
   const sheet = await shareScheme(page);
+  await sheet.setViewportSize(A4_VIEWPORT);
   await captureScreen(sheet, 'visualize-shared-sheet', getText(sheet, 'CO-214'));
   await sheet.close();
 
@@ -147,18 +149,12 @@ test('long names, a removed shade and a shade without a formula', async ({ page,
   await captureScreen(page, 'visualize-compare-long-names');
 });
 
-test('loading', async ({ page }) => {
-  await holdRequests(page, /^\/(shades|saved-schemes)/);
-  await openVisualize(page);
-  await captureScreen(page, 'visualize-paint-loading', getLabelled(page, 'Loading the shades'));
-  await selectOption(page, 'Saved');
-  await captureScreen(page, 'visualize-saved-loading', getLabelled(page, 'Loading your schemes'));
-});
-
-test('errors', async ({ page }) => {
-  await failRequests(page, /^\/(shades|saved-schemes)/);
-  await openVisualize(page);
-  await captureScreen(page, 'visualize-paint-error', getText(page, "Couldn't load the shades"));
-  await selectOption(page, 'Saved');
-  await captureScreen(page, 'visualize-saved-error', getText(page, "Couldn't load your schemes"));
-});
+for (const { state, interceptRequests, getMarker } of REQUEST_STATES) {
+  test(`the ${state} states`, async ({ page }) => {
+    await interceptRequests(page, /^\/(shades|saved-schemes)/);
+    await openVisualize(page);
+    await captureScreen(page, `visualize-paint-${state}`, getMarker(page));
+    await selectOption(page, 'Saved');
+    await captureScreen(page, `visualize-saved-${state}`, getMarker(page));
+  });
+}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Screen from '../components/Screen';
 import ComparisonActions from '../components/visualize/ComparisonActions';
 import DeckBrowserHeader from '../components/visualize/DeckBrowserHeader';
@@ -21,14 +20,13 @@ function renderFooter(editor) {
 export default function VisualizeScreen() {
   const editor = useSchemeEditor();
   const { isShort } = useWindowSize();
-  const [fanDeckId, setFanDeckId] = useState(null);
-  const fanDeck = useFanDeck(fanDeckId);
+  const fanDeck = useFanDeck(editor.fanDeckId);
 
   const header = editor.isBrowsing ? (
     <DeckBrowserHeader
       zone={editor.zone}
       fanDeck={fanDeck}
-      onFanDeckChange={setFanDeckId}
+      onFanDeckChange={editor.selectFanDeck}
       onDone={editor.stopBrowsing}
     />
   ) : (
@@ -39,7 +37,7 @@ export default function VisualizeScreen() {
     <Screen
       header={header}
       footer={renderFooter(editor)}
-      offlineMessage={isShort ? null : 'You can still paint. Connect to save.'}
+      offlineMessage={isShort ? null : 'You can still paint. Connect to save changes.'}
     >
       {editor.mode === 'saved' ? (
         <SavedSchemeList

@@ -8,6 +8,8 @@ export const INITIAL_EDITOR_STATE = {
   mode: 'paint',
   // True while the fan decks replace the controls under the room.
   isBrowsing: false,
+  // The fan deck that is browsed, or null for all of them.
+  fanDeckId: null,
   scheme: EMPTY_SCHEME,
   // Earlier values of `scheme`, oldest first.
   undoStack: [],
@@ -66,6 +68,10 @@ export const schemeEditorSlice = createSlice({
     },
     startBrowsing(state) {
       state.isBrowsing = true;
+      state.fanDeckId = null;
+    },
+    selectFanDeck(state, { payload: fanDeckId }) {
+      state.fanDeckId = fanDeckId;
     },
     stopBrowsing(state) {
       state.isBrowsing = false;

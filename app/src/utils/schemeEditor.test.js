@@ -8,10 +8,12 @@ const {
   keepSide,
   mergeShades,
   openScheme,
+  selectFanDeck,
   selectMode,
   selectRoom,
   selectShade,
   selectZone,
+  startBrowsing,
   undoChange,
 } = schemeEditorSlice.actions;
 
@@ -72,6 +74,10 @@ describe('mergeShades', () => {
 
 test('finishSave attaches the scheme to the saved one', () => {
   expect(reduceActions(finishSave('scheme-2')).scheme.savedSchemeId).toBe('scheme-2');
+});
+
+test('startBrowsing resets the fan deck, so that a search covers every deck', () => {
+  expect(reduceActions(selectFanDeck('coastal'), startBrowsing()).fanDeckId).toBeNull();
 });
 
 describe('undoChange', () => {

@@ -47,6 +47,19 @@ export function convertSavedScheme({ id, roomTemplate, zoneShades, shades }) {
   return { roomId: roomTemplate, savedSchemeId: id, ...resolveZoneShades(zoneShades, findShade) };
 }
 
+/**
+ * Returns the saved scheme that saving `scheme` as `name` replaces: the one that it was opened from,
+ * or an identical one, which an earlier save whose response was lost has created.
+ */
+export function findSchemeToReplace(savedSchemes, scheme, name) {
+  const hasEqualContent = ({ roomTemplate, zoneShades }) =>
+    roomTemplate === scheme.roomId &&
+    ZONES.every((zone) => zoneShades[zone] === scheme.shadesByZone[zone]?.id);
+  return savedSchemes.find(
+    (saved) => saved.name === name && (saved.id === scheme.savedSchemeId || hasEqualContent(saved)),
+  );
+}
+
 /** The name of the shade on `zone`, or why it has none. */
 export function describeZoneShade({ shadesByZone, removedZones }, zone) {
   if (removedZones.includes(zone)) return 'Shade removed';

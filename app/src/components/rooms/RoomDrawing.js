@@ -8,19 +8,21 @@ import ZoneTapTarget from './ZoneTapTarget';
 
 /**
  * A room painted with `zoneHexes` (`{ walls?, trim?, ceiling? }`), as wide as its parent.
- * `cropAspectRatio` (width / height) selects a slice; `onZonePress` receives a tapped zone.
+ * `cropAspectRatio` (width / height) selects a slice that shows `focusZone`.
+ * `onZonePress` receives a tapped zone.
  */
 function RoomDrawing({
   roomId,
   zoneHexes,
   highlightedZone,
   cropAspectRatio = ROOM_ASPECT_RATIO,
+  focusZone,
   onZonePress,
   accessibilityLabel,
   style,
 }) {
   const template = findRoomTemplate(roomId);
-  const crop = calculateCrop(template, cropAspectRatio);
+  const crop = calculateCrop(template, cropAspectRatio, focusZone);
   const paths = buildRoomPaths(template, zoneHexes, highlightedZone);
 
   return (

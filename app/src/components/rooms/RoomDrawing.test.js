@@ -78,8 +78,8 @@ describe('onZonePress', () => {
     const onZonePress = jest.fn();
     renderDrawing({ roomId: 'house-front', onZonePress, cropAspectRatio: 3 });
 
-    // Without the offset, this point is in the sky.
-    await tapDrawing({ layoutWidth: 360, x: 240, y: 40 });
+    // Without the offset, this point is on the roof.
+    await tapDrawing({ layoutWidth: 360, x: 240, y: 74 });
 
     expect(onZonePress.mock.calls).toEqual([['ceiling']]);
   });

@@ -10,11 +10,13 @@ import { STUDY } from './templates/study';
 export const ROOM_WIDTH = 360;
 export const ROOM_HEIGHT = 300;
 export const ROOM_ASPECT_RATIO = ROOM_WIDTH / ROOM_HEIGHT;
+// A landscape crop removes mostly floor, which cannot be painted.
+const TOP_CROP_FRACTION = 0.15;
 
 /**
- * A template is `{ id, name, focusX, cropTop, shapes }`. `focusX` is the centre of its portrait crop,
- * `cropTop` is the top edge of its landscape crop, and `shapes` are in paint order, back to front.
- * Coordinates are viewBox units. A shape has:
+ * A template is `{ id, name, focusX, trimFocusX, shapes }`, in viewBox units. A portrait
+ * crop is centred on `focusX`, or on `trimFocusX` to show the most trim. `shapes` are in paint
+ * order, back to front. A shape has:
  * - `d`: SVG path data, in the subset that `convertPathToPolygons` accepts.
  * - `fill` (optional): a zone, or a material from roomPaths.js. Without it, only lines are drawn.
  * - `line` (optional): a line style from roomPaths.js.
@@ -29,11 +31,12 @@ export function findRoomTemplate(roomId) {
 }
 
 /** Returns the largest rectangle of the drawing that has `aspectRatio` (width / height). */
-export function calculateCrop({ focusX, cropTop }, aspectRatio) {
+export function calculateCrop(template, aspectRatio, focusZone) {
+  const focusX = focusZone === 'trim' ? template.trimFocusX : template.focusX;
   const width = Math.min(ROOM_HEIGHT * aspectRatio, ROOM_WIDTH);
   const height = Math.min(ROOM_WIDTH / aspectRatio, ROOM_HEIGHT);
   const x = Math.min(Math.max(focusX - width / 2, 0), ROOM_WIDTH - width);
-  const y = Math.min(cropTop, (ROOM_HEIGHT - height) / 2);
+  const y = (ROOM_HEIGHT - height) * TOP_CROP_FRACTION;
   return { x, y, width, height };
 }
 

@@ -29,6 +29,12 @@ describe('findRoomTemplate', () => {
   });
 });
 
+test('calculateCrop centres on the trim when it is the focus zone', () => {
+  const crop = calculateCrop({ focusX: 100, trimFocusX: 250 }, 0.5, 'trim');
+
+  expect(crop).toEqual({ x: 175, y: 0, width: 150, height: 300 });
+});
+
 describe.each(ROOM_TEMPLATES)('$name', (template) => {
   const { id, shapes } = template;
 

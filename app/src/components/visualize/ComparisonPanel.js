@@ -23,6 +23,7 @@ export default function ComparisonPanel({ label, scheme, zone, shade, isSelected
       <FittedRoomDrawing
         roomId={scheme.roomId}
         zoneHexes={getZoneHexes({ ...scheme.shadesByZone, [zone]: shade })}
+        focusZone={zone}
         highlightedZone={isSelected && !shade ? zone : null}
       />
       <View style={styles.caption}>

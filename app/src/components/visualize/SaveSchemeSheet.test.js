@@ -6,6 +6,7 @@ import {
   renderScreen,
   server,
   setOffline,
+  waitUntilIdle,
 } from '../../../test/appHarness';
 import { findRoom, getShadeId, selectOption } from '../../../test/visualizeActions';
 
@@ -76,6 +77,19 @@ test('keeps the name after a failure', async () => {
 
   await screen.findByText(/went wrong/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Client A');
+});
+
+test('does not create a duplicate when retried after a lost response', async () => {
+  server.faults.dropNextResponse('POST /saved-schemes');
+  await openSheet();
+  await waitUntilIdle();
+  await submitName('Client A');
+  await screen.findByText(/couldn't reach/);
+
+  await submitName('Client A');
+
+  await screen.findByText('Scheme saved');
+  expect(server.data.savedSchemes).toHaveLength(1);
 });
 
 test('names the zone whose shade was removed before the save', async () => {

@@ -13,7 +13,8 @@ export default function SchemeActions({ scheme, onSaved }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOffline = useIsOffline();
   const shareScheme = useShareScheme();
-  const savedScheme = useSavedSchemes().data?.find(({ id }) => id === scheme.savedSchemeId);
+  const { data: savedSchemes = [] } = useSavedSchemes();
+  const savedName = savedSchemes.find(({ id }) => id === scheme.savedSchemeId)?.name;
   const isEmpty = listPaintedZones(scheme.shadesByZone).length === 0;
 
   return (
@@ -23,7 +24,7 @@ export default function SchemeActions({ scheme, onSaved }) {
         icon="share-outline"
         variant="secondary"
         isDisabled={isEmpty}
-        onPress={() => shareScheme({ ...scheme, name: savedScheme?.name })}
+        onPress={() => shareScheme({ ...scheme, name: savedName })}
       />
       <Button
         title="Save scheme"
@@ -34,7 +35,8 @@ export default function SchemeActions({ scheme, onSaved }) {
       {isSheetOpen && (
         <SaveSchemeSheet
           scheme={scheme}
-          savedScheme={savedScheme}
+          savedName={savedName}
+          savedSchemes={savedSchemes}
           onSaved={onSaved}
           onClose={() => setIsSheetOpen(false)}
         />

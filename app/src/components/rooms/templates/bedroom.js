@@ -3,7 +3,7 @@ export const BEDROOM = {
   id: 'bedroom',
   name: 'Bedroom',
   focusX: 173,
-  cropTop: 45,
+  trimFocusX: 230,
   shapes: [
     // Floor
     { fill: 'floor', d: 'M4.7 310 370 310 370 241.6 278.6 214.8 20.2 245.1Z' },

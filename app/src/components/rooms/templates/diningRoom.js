@@ -3,7 +3,7 @@ export const DINING_ROOM = {
   id: 'dining-room',
   name: 'Dining room',
   focusX: 180,
-  cropTop: 28,
+  trimFocusX: 260,
   shapes: [
     // Floor
     { fill: 'floor', d: 'M-10 264.2 -10 310 370 310 370 264.2 314.2 225.3 45.8 225.3Z' },

@@ -3,7 +3,7 @@ export const HOUSE_FRONT = {
   id: 'house-front',
   name: 'House front',
   focusX: 171,
-  cropTop: 68,
+  trimFocusX: 200,
   shapes: [
     // Sky, tree and lawn
     { fill: 'sky', d: 'M-5 230 365 230 365 -5 -5 -5Z' },

@@ -3,7 +3,7 @@ export const KITCHEN = {
   id: 'kitchen',
   name: 'Kitchen',
   focusX: 134,
-  cropTop: 22,
+  trimFocusX: 268,
   shapes: [
     // Tiled floor
     { fill: 'rug', d: 'M128.9 217.6 -10 257.4 -10 310 370 310 370 276.9Z' },

@@ -3,7 +3,7 @@ export const LIVING_ROOM = {
   id: 'living-room',
   name: 'Living room',
   focusX: 146,
-  cropTop: 18,
+  trimFocusX: 250,
   shapes: [
     // Floor
     { fill: 'floor', d: 'M-10 275.3 -10 310 370 310 370 250.5 320 215 60 215Z' },

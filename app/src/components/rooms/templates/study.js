@@ -3,7 +3,7 @@ export const STUDY = {
   id: 'study',
   name: 'Study',
   focusX: 139,
-  cropTop: 30,
+  trimFocusX: 270,
   shapes: [
     // Floor
     { fill: 'floor', d: 'M-10 284.7 -10 310 370 310 370 298.5 250.7 234.6 20 234.6Z' },
