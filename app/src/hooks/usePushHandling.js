@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { selectSignOutReason } from '../store/sessionSlice';
 import { getPushRoute } from '../utils/pushRoutes';
 import { invalidateAccount } from './useAccount';
 import { invalidateAnnouncements } from './useAnnouncements';
@@ -13,15 +14,18 @@ import { invalidateRewards } from './useRewards';
 
 const DEFAULT_TITLES = { order: 'An order has been updated', announcement: "There's a new update" };
 
+// The tap that found the session expired, by store. Sign-out clears the store's own state.
+const interruptedTaps = new WeakMap();
+
 /** Pushes can be dropped or reordered, so their data is refetched and never read from a payload. */
 function invalidatePushedData(queryClient, types) {
-  invalidateAccount(queryClient);
   if (types.includes('announcement')) invalidateAnnouncements(queryClient);
   if (types.includes('order')) {
     invalidateOrders(queryClient);
     // A delivery earns points.
     invalidateRewards(queryClient);
   }
+  return invalidateAccount(queryClient);
 }
 
 /**
@@ -32,6 +36,7 @@ export function usePushHandling() {
   const { pushService } = useServices();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const store = useStore();
   const showToast = useToast();
   usePushRegistration();
 
@@ -52,12 +57,21 @@ export function usePushHandling() {
     });
   });
 
-  const handleOpen = useEffectEvent((notification) => {
+  const handleOpen = useEffectEvent(async (notification) => {
     const route = getPushRoute(notification);
     if (!route) return;
-    invalidatePushedData(queryClient, [notification.type]);
     openRoute(route);
+    await invalidatePushedData(queryClient, [notification.type]);
+    if (selectSignOutReason(store.getState()) === 'expired') {
+      interruptedTaps.set(store, notification);
+    }
   });
+
+  useEffect(() => {
+    const interruptedTap = interruptedTaps.get(store);
+    interruptedTaps.delete(store);
+    if (interruptedTap) handleOpen(interruptedTap);
+  }, [store]);
 
   useEffect(() => {
     const unsubscribeFunctions = [

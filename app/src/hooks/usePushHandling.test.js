@@ -136,6 +136,18 @@ describe('a tap on a notification', () => {
     expectOrderOpen();
   });
 
+  test('opens its order after sign-in when the stored session has expired', async () => {
+    await renderIdleScreen('More');
+    screen.unmount();
+    server.data.sessions = [];
+    await tapPush(orderPush);
+    await launchApp();
+
+    await signIn();
+
+    expectOrderOpen();
+  });
+
   test('does not open the current order a second time', async () => {
     await renderScreen('OrderDetail', { orderId: order.id });
     await tapPush(orderPush);
