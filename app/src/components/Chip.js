@@ -16,7 +16,14 @@ export default function Chip({ title, label, dotHex, isSelected, onPress, onLayo
       hitSlop={spacing.xs}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {dotHex && <Swatch hex={dotHex} size={16} radius={radii.pill} />}
+      {dotHex && (
+        <Swatch
+          hex={dotHex}
+          size={16}
+          radius={radii.pill}
+          style={isSelected && styles.selectedDot}
+        />
+      )}
       <AppText
         variant="control"
         color={isSelected ? 'textInverse' : 'text'}
@@ -43,5 +50,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  selectedDot: { borderColor: colors.textInverse },
   title: { flexShrink: 1 },
 });

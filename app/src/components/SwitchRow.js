@@ -10,7 +10,8 @@ export default function SwitchRow({ title, isOn, isDisabled, onChange, ...rowPro
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not convert aria-label for the native side.
+          accessibilityLabel={title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -15,8 +15,9 @@ export function createNumberFormatters({ locale = 'en', currency } = {}) {
   };
 }
 
+/** A no-break space keeps the unit on the number's line. */
 export function formatVolume(volumeMl) {
-  return volumeMl < ML_PER_LITRE ? `${volumeMl} ml` : `${volumeMl / ML_PER_LITRE} L`;
+  return volumeMl < ML_PER_LITRE ? `${volumeMl}\u00a0ml` : `${volumeMl / ML_PER_LITRE}\u00a0L`;
 }
 
 /** Joins the parts that are present: "Sea Mist · CO-214". */

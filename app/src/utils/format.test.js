@@ -19,9 +19,9 @@ describe('createNumberFormatters', () => {
 });
 
 test.each([
-  [900, '900 ml'],
-  [1000, '1 L'],
-  [3785, '3.785 L'],
+  [900, '900\u00a0ml'],
+  [1000, '1\u00a0L'],
+  [3785, '3.785\u00a0L'],
 ])('formatVolume shows %i ml as %s', (volumeMl, expected) => {
   expect(formatVolume(volumeMl)).toBe(expected);
 });

@@ -29,7 +29,13 @@ describe('CartLineList with 100 lines', () => {
     await pressButton('Increase Packs of Filler 3, 1 L');
     await screen.findByLabelText('Total, ₹36,108.00');
 
-    expect(listRenderedWords()).toEqual(['Filler 3 · 1 L', 'Subtotal', 'Tax', 'Pending', 'Total']);
+    expect(listRenderedWords()).toEqual([
+      'Filler 3 · 1\u00a0L',
+      'Subtotal',
+      'Tax',
+      'Pending',
+      'Total',
+    ]);
   });
 
   test('mounts only the lines near the viewport', () => {
