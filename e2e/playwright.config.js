@@ -6,7 +6,7 @@ const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SCREENSHOT_VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
 
 module.exports = defineConfig({
-  globalSetup: './support/export-app.js',
+  globalSetup: './support/global-setup.js',
   outputDir: RESULTS_DIRECTORY,
   forbidOnly: true,
   reporter: 'list',

@@ -70,6 +70,6 @@ test('long names and large amounts', async ({ page, backend }) => {
   await openTab(page, 'Shop');
   await captureScreen(page, 'shop-long', getText(page, 'Exterior'));
   await getButton(page, /^Interior emulsions/).click();
-  await getButton(page, /^Add Advanced.*, 5 L$/).click();
+  await getButton(page, /^Add Advanced.*, 5\sL$/).click();
   await captureScreen(page, 'shop-products-long', getButton(page, 'View cart'));
 });

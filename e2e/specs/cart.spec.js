@@ -48,7 +48,7 @@ test('acceptance 4: adding the same pack size twice makes one line with quantity
   await getButton(page, 'Add to cart').click();
   await openCart(page);
 
-  await expect(getLabelled(page, /^Packs of .*Sea Mist, 1 L$/)).toHaveValue('2');
+  await expect(getLabelled(page, /^Packs of .*Sea Mist, 1\sL$/)).toHaveValue('2');
   await expect(getText(page, '1 item')).toBeVisible();
 });
 
