@@ -1,4 +1,4 @@
-const { EventEmitter } = require('node:events');
+const { EventEmitter, once } = require('node:events');
 const { setTimeout } = require('node:timers/promises');
 const { Logger, run } = require('graphile-worker');
 const { getErrorReason } = require('../utils/error-reason');
@@ -7,6 +7,7 @@ const RESTART_DELAY_MS = 1000;
 // A shutdown while graphile-worker's LISTEN statement is still failing releases that connection
 // twice, which ends the process.
 const SHUTDOWN_DELAY_MS = 500;
+const RESULT_TIMEOUT_MS = 5000;
 
 function createRunnerOptions({ pool, logger }) {
   return {
@@ -20,6 +21,15 @@ function createRunnerOptions({ pool, logger }) {
     // process. With it, only the runner shuts down.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
+}
+
+/**
+ * Resolves to true when the last job has ended and has had RESULT_TIMEOUT_MS to record its result.
+ * After a failure to record one, graphile-worker miscounts the pending results and can wait for ever.
+ */
+async function waitForResultTimeout(events) {
+  await once(events, 'pool:gracefulShutdown:complete');
+  return setTimeout(RESULT_TIMEOUT_MS, true, { ref: false });
 }
 
 /**
@@ -41,7 +51,9 @@ function startRunner({ pool, logger, ...taskOptions }) {
       worker.workerPool.gracefulShutdown();
     });
     const runner = await run({ ...createRunnerOptions({ pool, logger }), ...taskOptions, events });
-    await (isStopping ? runner.stop() : runner.promise);
+    if (isStopping) return runner.stop();
+    const hasTimedOut = await Promise.race([runner.promise, waitForResultTimeout(events)]);
+    if (hasTimedOut) await runner.stop();
   }
 
   async function runUntilStopped() {
