@@ -87,6 +87,33 @@ WHERE tintable AND active
   AND EXISTS (SELECT FROM pack_sizes WHERE product_id = products.id AND pack_sizes.active);
 COMMENT ON VIEW tintable_products IS 'Products whose formulas dealers can order.';
 
+-- A counter row would stay locked for the length of an import, and block other catalogue edits.
+CREATE TABLE catalogue_changes (changed_at timestamptz NOT NULL DEFAULT now());
+COMMENT ON TABLE catalogue_changes IS
+  'One row per statement that changed the catalogue. The row count is the catalogue''s revision.';
+
+CREATE FUNCTION record_catalogue_change() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  INSERT INTO catalogue_changes DEFAULT VALUES;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER record_catalogue_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON fan_decks
+EXECUTE FUNCTION record_catalogue_change();
+CREATE TRIGGER record_catalogue_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON shades
+EXECUTE FUNCTION record_catalogue_change();
+CREATE TRIGGER record_catalogue_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON products
+EXECUTE FUNCTION record_catalogue_change();
+CREATE TRIGGER record_catalogue_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON pack_sizes
+EXECUTE FUNCTION record_catalogue_change();
+CREATE TRIGGER record_catalogue_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON formula_lines
+EXECUTE FUNCTION record_catalogue_change();
+
+CREATE TABLE catalogue_etags (list_key text PRIMARY KEY, revision bigint NOT NULL, etag text NOT NULL);
+COMMENT ON TABLE catalogue_etags IS
+  'Written by the server: the ETag of a list of decks or shades, valid at that revision only.';
+
 CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT regexp_replace(lower(normalize(value, NFKD)), '[\s\u0300-\u036f\u2010-\u2015-]', '', 'g')
 $$;

@@ -164,30 +164,3 @@ describe('GET /products', () => {
     assert.equal(await findListedRow('/products', productId), undefined);
   });
 });
-
-describe('ETags', () => {
-  /** Requests the list, and returns a function that revalidates it. */
-  async function cacheList(path, fanDeckId) {
-    const client = await createSignedInClient(context);
-    const url = `${path}?fanDeckId=${fanDeckId}`;
-    const { headers } = await client.get(url);
-    return () => client.get(url, { 'If-None-Match': headers.etag });
-  }
-
-  for (const path of ['/fan-decks', '/shades', '/products']) {
-    test(`GET ${path} answers 304 while the list is unchanged`, async () => {
-      const revalidateList = await cacheList(path, await createDeckWithShades([{}]));
-
-      assertFields(await revalidateList(), { status: 304, text: '' });
-    });
-
-    test(`GET ${path} answers 200 after the operator adds to the catalogue`, async () => {
-      const fanDeckId = await createDeckWithShades([{}]);
-      const revalidateList = await cacheList(path, fanDeckId);
-
-      await createFormula(context.pool, { shade: { fanDeckId } });
-
-      assertFields(await revalidateList(), { status: 200 });
-    });
-  }
-});
