@@ -82,14 +82,19 @@ CREATE TABLE order_lines (
     CONSTRAINT tax_rate_must_be_a_fraction_below_1 CHECK (tax_rate >= 0 AND tax_rate < 1),
   formula_snapshot jsonb,
   pack_size_id uuid,
-  shade_id uuid
+  shade_id uuid,
+  search_text text GENERATED ALWAYS AS (normalize_search_text(
+    product_name || '|' || coalesce(shade_name, '') || '|' || coalesce(shade_code, '')
+  )) STORED
 );
-CREATE INDEX order_lines_order_index ON order_lines (order_id);
+-- The list of orders reads its line counts and swatches from this index alone.
+CREATE INDEX order_lines_order_index ON order_lines (order_id, position) INCLUDE (shade_hex);
 COMMENT ON TABLE order_lines IS 'Copies of the names, shade, formula and prices at checkout.';
 COMMENT ON COLUMN order_lines.formula_snapshot IS
   'Array of { colorantCode, colorantName, colorantHex, mlPerLitre, mlPerPack }. Null if untinted.';
 COMMENT ON COLUMN order_lines.pack_size_id IS 'For "Order again". The pack size may be deleted.';
 COMMENT ON COLUMN order_lines.shade_id IS 'For "Order again". The shade may be deleted.';
+COMMENT ON COLUMN order_lines.search_text IS 'What the dealer''s search of orders matches.';
 
 CREATE TABLE order_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -59,10 +59,10 @@ async function listShades(pool, { fanDeckId, productId }) {
   const { rows } = await pool.query(
     `SELECT ${SHADE_COLUMNS} FROM shades
      WHERE ($1::uuid IS NULL OR fan_deck_id = $1)
-       AND ($2::uuid IS NULL OR id IN (
+       AND ($2::uuid IS NULL OR id = ANY (ARRAY(
          SELECT shade_id FROM formula_lines JOIN tintable_products ON tintable_products.id = product_id
          WHERE product_id = $2
-       ))
+       )))
      ORDER BY code`,
     [fanDeckId, productId],
   );

@@ -48,9 +48,9 @@ async function insertOrder(client, accountId, checkout, lines) {
   const { subtotal, tax, total } = calculateTotals(lines);
   const linesJson = JSON.stringify(
     lines.map(({ formula, ...line }, position) => ({
-      ...line,
       position,
       formulaSnapshot: line.shadeId ? formula.lines : null,
+      ...line,
     })),
   );
   const { rows } = await client.query({

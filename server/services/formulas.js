@@ -32,10 +32,13 @@ const ITEM_JOINS = `
   JOIN products ON products.id = pack_sizes.product_id
   LEFT JOIN shades ON shades.id = item.shade_id`;
 
+// The subqueries hide the arrays' length from the planner. Otherwise it rates a plan for fewer than
+// ten items cheaper than the prepared one, and plans every such call again.
 const FIND_PRICED_ITEMS_SQL = `
   SELECT ${ITEM_COLUMNS}, base_price AS "basePrice", tax_rate AS "taxRate",
     ${buildFormulaLinesSql('item.shade_id')} AS lines
-  FROM unnest($1::uuid[], $2::uuid[]) AS item (pack_size_id, shade_id) ${ITEM_JOINS}`;
+  FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[])) AS item (pack_size_id, shade_id)
+  ${ITEM_JOINS}`;
 
 const GET_FORMULA_SQL = `
   SELECT base_name AS "baseName", ${buildFormulaLinesSql('$1')} AS lines,
@@ -61,7 +64,7 @@ async function findPricedItems(database, items) {
   });
   return rows.map(({ basePrice, lines, ...item }) => {
     const formula = priceFormula({ volumeMl: item.volumeMl, basePrice, lines: lines ?? [] });
-    return { ...item, unitPrice: formula.unitPrice, formula };
+    return { unitPrice: formula.unitPrice, formula, ...item };
   });
 }
 

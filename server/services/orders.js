@@ -5,28 +5,34 @@ const { calculateLineTotal } = require('../utils/pricing');
 const PAGE_SQL = buildPageSql('created_at');
 const PREVIEW_HEX_COUNT = 3;
 
-const LIST_ORDERS_SQL = `
-  SELECT page.*, summary.*
-  FROM (
-    SELECT id, number, status, total, created_at AS "createdAt", ${PAGE_SQL.cursor}
-    FROM orders
-    WHERE ${PAGE_SQL.condition} AND account_id = $4
-      AND ($5::text IS NULL OR status = $5)
-      AND ($6::text IS NULL OR idempotency_key = $6)
-      AND ($7::text IS NULL OR strpos(
-        normalize_search_text(number || (
-          SELECT coalesce(string_agg(concat('|', product_name, '|', shade_name, '|', shade_code), ''), '')
-          FROM order_lines WHERE order_id = orders.id
-        )),
-        normalize_search_text($7)
-      ) > 0)
-    ${PAGE_SQL.orderAndLimit}
-  ) page, LATERAL (
-    SELECT count(*)::integer AS "lineCount",
-      json_agg(shade_hex ORDER BY position) FILTER (WHERE shade_hex IS NOT NULL) AS "shadeHexes"
-    FROM order_lines WHERE order_id = page.id
-  ) summary
-  ORDER BY "createdAt" DESC, id DESC`;
+// Each takes the placeholder of its filter's value.
+const FILTER_CONDITIONS = {
+  status: (placeholder) => `status = ${placeholder}`,
+  idempotencyKey: (placeholder) => `idempotency_key = ${placeholder}`,
+  search: (placeholder) => `strpos(
+    concat_ws('|', normalize_search_text(number), (
+      SELECT string_agg(search_text, '|') FROM order_lines WHERE order_id = orders.id
+    )),
+    (SELECT normalize_search_text(${placeholder}))
+  ) > 0`,
+};
+
+function buildListOrdersSql(filterNames) {
+  const conditions = filterNames.map((name, index) => FILTER_CONDITIONS[name](`$${index + 5}`));
+  return `
+    SELECT page.*, summary.*
+    FROM (
+      SELECT id, number, status, total, created_at AS "createdAt", ${PAGE_SQL.cursor}
+      FROM orders
+      WHERE ${[PAGE_SQL.condition, 'account_id = $4', ...conditions].join(' AND ')}
+      ${PAGE_SQL.orderAndLimit}
+    ) page, LATERAL (
+      SELECT count(*)::integer AS "lineCount",
+        json_agg(shade_hex ORDER BY position) FILTER (WHERE shade_hex IS NOT NULL) AS "shadeHexes"
+      FROM order_lines WHERE order_id = page.id
+    ) summary
+    ORDER BY "createdAt" DESC, id DESC`;
+}
 
 const GET_ORDER_SQL = `
   SELECT id, number, status, note, subtotal, tax, total, created_at AS "createdAt",
@@ -52,15 +58,19 @@ const GET_ORDER_SQL = `
     ) AS events
   FROM orders WHERE account_id = $1 AND id = $2`;
 
-async function listOrders(pool, accountId, { status, idempotencyKey, search, ...page }) {
-  const values = [...getPageValues(page), accountId, status, idempotencyKey, search];
-  // Not a named statement: its generic plan could not use the indexes of the optional filters.
-  const { rows } = await pool.query(LIST_ORDERS_SQL, values);
+async function listOrders(pool, accountId, query) {
+  const filterNames = Object.keys(FILTER_CONDITIONS).filter((name) => query[name]);
+  const { rows } = await pool.query({
+    // A statement per combination of filters, so that each prepared plan uses the right index.
+    name: ['list-orders', ...filterNames].join('-'),
+    text: buildListOrdersSql(filterNames),
+    values: [...getPageValues(query), accountId, ...filterNames.map((name) => query[name])],
+  });
   const summaries = rows.map((row) => ({
     ...row,
     shadeHexes: [...new Set(row.shadeHexes)].slice(0, PREVIEW_HEX_COUNT),
   }));
-  return buildPage(summaries, page);
+  return buildPage(summaries, query);
 }
 
 async function getOrder(database, accountId, orderId) {
@@ -73,7 +83,7 @@ async function getOrder(database, accountId, orderId) {
   const [order] = rows;
   return {
     ...order,
-    lines: order.lines.map((line) => ({ ...line, lineTotal: calculateLineTotal(line) })),
+    lines: order.lines.map((line) => ({ lineTotal: calculateLineTotal(line), ...line })),
     events: order.events.map((event) => ({ ...event, at: new Date(event.at) })),
   };
 }

@@ -15,8 +15,8 @@ function sumDecimals(decimals) {
 function priceFormula({ volumeMl, basePrice, lines }) {
   const litres = LITRES_PER_ML.times(volumeMl);
   const scaledLines = lines.map((line) => ({
-    ...line,
     mlPerPack: roundToHundredths(litres.times(line.mlPerLitre)),
+    ...line,
   }));
   const lineCosts = scaledLines.map((line) => new Big(line.mlPerPack).times(line.pricePerMl));
   const unitPrice = roundToHundredths(sumDecimals(lineCosts).plus(basePrice));
