@@ -17,7 +17,7 @@ function createSmtpClient({ smtpUrl, mailFrom }) {
         // A string would be parsed as a list of addresses.
         await transport.sendMail({ from: mailFrom, to: { address: to }, subject, text, html });
       } catch (error) {
-        // Other refusals, such as a wrong password, stop once the mail server's set-up is corrected.
+        // Other errors, such as a wrong password, stop once the mail server's set-up is corrected.
         error.isPermanent = error.command === 'RCPT TO' && error.responseCode >= 500;
         throw error;
       }

@@ -103,6 +103,7 @@ const products = {
       isOptional: true,
     },
     { name: 'image_url', aliases: ['image'], type: CELL_TYPES.imageUrl, isOptional: true },
+    { name: 'sort_order', type: CELL_TYPES.sortOrder, isOptional: true },
   ],
   steps: [
     createUpsertStep({
@@ -114,8 +115,9 @@ const products = {
         active: 'active',
         coverage_sq_m_per_litre: 'coverage_sq_m_per_litre',
         image_url: 'image_url',
+        sort_order: 'sort_order',
       },
-      defaults: { active: true, coverage_sq_m_per_litre: null, image_url: null },
+      defaults: { active: true, coverage_sq_m_per_litre: null, image_url: null, sort_order: 0 },
     }),
     createUpsertStep({
       label: 'Pack sizes',

@@ -3,7 +3,7 @@ const { describe, test } = require('node:test');
 const { createColorant } = require('../support/factories');
 const { setUpImporter } = require('../support/importer');
 
-const { context, importCsv, importSamples, getRefusal, selectValues } = setUpImporter();
+const { context, importCsv, importSamples, getImportErrorMessage, selectValues } = setUpImporter();
 const SHADE_HEADER = 'deck,code,name,hex';
 const PRODUCT_HEADER = 'product,base,volume_ml,base_price,tax_rate,category,tintable';
 
@@ -80,20 +80,26 @@ describe('shades', () => {
   test('refuses a stored code that has lost its leading zeros', async () => {
     await importCsv('shades', [SHADE_HEADER, 'Coast,0042,Mist,#111111']);
 
-    const refusal = await getRefusal('shades', [SHADE_HEADER, 'Coast,42,Mist,#111111']);
+    const errorMessage = await getImportErrorMessage('shades', [
+      SHADE_HEADER,
+      'Coast,42,Mist,#111111',
+    ]);
 
-    assert.match(refusal, /Row 2, column code, value "42": .* "0042" without its leading zeros/);
+    assert.match(
+      errorMessage,
+      /Row 2, column code, value "42": .* "0042" without its leading zeros/,
+    );
   });
 
   test('refuses two rows that disagree about one shade', async () => {
-    const refusal = await getRefusal('shades', [
+    const errorMessage = await getImportErrorMessage('shades', [
       SHADE_HEADER,
       'Coast,1,Mist,#111111',
       'Coast,1,Mist,#222222',
     ]);
 
     assert.match(
-      refusal,
+      errorMessage,
       /Row 3, column hex, value "#222222": Row 2 has "#111111" for the same shade/,
     );
   });
@@ -147,6 +153,15 @@ describe('products', () => {
     ]);
   });
 
+  test("stores a product's position in the Shop", async () => {
+    await importCsv('products', [
+      `${PRODUCT_HEADER},Sort order`,
+      'Primer,,1000,210,18%,Primers,No,7',
+    ]);
+
+    assert.deepEqual(await selectValues('SELECT sort_order FROM products'), [[7]]);
+  });
+
   test('stores an empty base as null', async () => {
     await importCsv('products', [PRODUCT_HEADER, 'Primer,,1000,210,18%,Primers,No']);
 
@@ -182,29 +197,29 @@ describe('products', () => {
   });
 
   test('refuses a price list that names a new product', async () => {
-    const refusal = await getRefusal('products', [
+    const errorMessage = await getImportErrorMessage('products', [
       'product,base,volume_ml,base_price',
       'Slik,Deep,1000,425',
     ]);
 
-    assert.match(refusal, /Row 2, column category, value "": A new product needs a value/);
+    assert.match(errorMessage, /Row 2, column category, value "": A new product needs a value/);
   });
 
   test('reports an invalid cell of a new product once', async () => {
-    const refusal = await getRefusal('products', [
+    const errorMessage = await getImportErrorMessage('products', [
       PRODUCT_HEADER,
       'Silk,Deep,1000,400,18%,Interior,Maybe',
     ]);
 
-    assert.match(refusal, /has 1 error\./);
+    assert.match(errorMessage, /has 1 error\./);
   });
 
   test('refuses a price in another currency than the company’s', async () => {
-    const refusal = await getRefusal('products', [
+    const errorMessage = await getImportErrorMessage('products', [
       PRODUCT_HEADER,
       'Silk,Deep,1000,€12.50,18%,Interior,Yes',
     ]);
 
-    assert.match(refusal, /value "€12.50": It must be a number in INR/);
+    assert.match(errorMessage, /value "€12.50": It must be a number in INR/);
   });
 });

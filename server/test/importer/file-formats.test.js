@@ -4,7 +4,7 @@ const { describe, test } = require('node:test');
 const { assertImportableFile } = require('../../importer/csv-reader');
 const { setUpImporter } = require('../support/importer');
 
-const { importCsv, getRefusal, selectValues, writeCsv } = setUpImporter();
+const { importCsv, getImportErrorMessage, selectValues, writeCsv } = setUpImporter();
 const HEADER = 'code,name,price_per_ml';
 
 function selectPrices() {
@@ -39,9 +39,12 @@ describe('layouts that give the same row', () => {
   test('keeps characters and row numbers intact across read chunks', async () => {
     const rows = Array.from({ length: 20000 }, (_, index) => `C${index},"गहरा, नीला रंग",2`);
 
-    const refusal = await getRefusal('colorants', [HEADER, ...rows, 'X,Last,free'].join('\r\n'));
+    const errorMessage = await getImportErrorMessage(
+      'colorants',
+      [HEADER, ...rows, 'X,Last,free'].join('\r\n'),
+    );
 
-    assert.match(refusal, /has 1 error\.\nRow 20002, /);
+    assert.match(errorMessage, /has 1 error\.\nRow 20002, /);
   });
 });
 
@@ -65,13 +68,16 @@ describe('a number with two readings', () => {
   });
 
   test('is refused when no other number has decimals', async () => {
-    assert.match(await getRefusal('colorants', [HEADER, 'A,Blue,1.250', 'B,Red,2']), /ambiguous/);
+    assert.match(
+      await getImportErrorMessage('colorants', [HEADER, 'A,Blue,1.250', 'B,Red,2']),
+      /ambiguous/,
+    );
   });
 
   test('is refused when the other numbers use both separators', async () => {
     const rows = [HEADER, 'A,Blue,1.250', 'B,Red,0.9', 'C,Black,"0,8"'];
 
-    assert.match(await getRefusal('colorants', rows), /Row 2, .* ambiguous/);
+    assert.match(await getImportErrorMessage('colorants', rows), /Row 2, .* ambiguous/);
   });
 });
 
@@ -83,22 +89,28 @@ describe('headers', () => {
   });
 
   test('refuses a misspelt optional column', async () => {
-    const refusal = await getRefusal('products', [
+    const errorMessage = await getImportErrorMessage('products', [
       'product,base,volume,price,Actve',
       'A,,500,2,No',
     ]);
 
-    assert.match(refusal, /Row 1: Column "Actve" is unknown\. Is it active\?/);
+    assert.match(errorMessage, /Row 1: Column "Actve" is unknown\. Is it active\?/);
   });
 
   test('names a missing column', async () => {
-    assert.match(await getRefusal('colorants', ['code,name', 'A,Blue']), /price_per_ml is missing/);
+    assert.match(
+      await getImportErrorMessage('colorants', ['code,name', 'A,Blue']),
+      /price_per_ml is missing/,
+    );
   });
 
   test('refuses two headings for one column', async () => {
-    const refusal = await getRefusal('colorants', [`${HEADER},Colorant`, 'A,Blue,2,B']);
+    const errorMessage = await getImportErrorMessage('colorants', [
+      `${HEADER},Colorant`,
+      'A,Blue,2,B',
+    ]);
 
-    assert.match(refusal, /"code" and "Colorant" are the same column/);
+    assert.match(errorMessage, /"code" and "Colorant" are the same column/);
   });
 });
 
@@ -124,7 +136,7 @@ describe('unreadable files', () => {
     ['an unquoted decimal comma', `${HEADER}\nA,Blue,2,5`, /Row 2, column 4, value "5": .* quotes/],
   ]) {
     test(`names the cause for ${fault}`, async () => {
-      assert.match(await getRefusal('colorants', content), expectedMessage);
+      assert.match(await getImportErrorMessage('colorants', content), expectedMessage);
     });
   }
 
@@ -136,8 +148,8 @@ describe('unreadable files', () => {
   });
 
   test('refuses a file above 1,000,000 rows', async () => {
-    const refusal = await getRefusal('colorants', HEADER + '\n'.repeat(1_000_001));
+    const errorMessage = await getImportErrorMessage('colorants', HEADER + '\n'.repeat(1_000_001));
 
-    assert.match(refusal, /more than 1000000 rows/);
+    assert.match(errorMessage, /more than 1000000 rows/);
   });
 });

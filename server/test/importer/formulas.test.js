@@ -2,7 +2,7 @@ const assert = require('node:assert/strict');
 const { beforeEach, test } = require('node:test');
 const { setUpImporter } = require('../support/importer');
 
-const { importCsv, importSamples, getRefusal, selectValues } = setUpImporter();
+const { importCsv, importSamples, getImportErrorMessage, selectValues } = setUpImporter();
 const HEADER = 'deck,shade_code,product,base,colorant_code,ml_per_litre';
 const PASTEL_FORMULA = 'Coastal,CO-101,Interior Emulsion,Pastel base';
 const DEEP_FORMULA = 'Coastal,CO-101,Interior Emulsion,Deep base';
@@ -65,17 +65,17 @@ test('names and codes match in any letter case', async () => {
 });
 
 test('a colorant that is listed twice in a formula is refused', async () => {
-  const refusal = await getRefusal('formulas', [
+  const errorMessage = await getImportErrorMessage('formulas', [
     HEADER,
     `${PASTEL_FORMULA},PG,6`,
     `${PASTEL_FORMULA},PG,6`,
   ]);
 
-  assert.match(refusal, /Row 3, column colorant_code, value "PG": Row 2 has this colorant/);
+  assert.match(errorMessage, /Row 3, column colorant_code, value "PG": Row 2 has this colorant/);
 });
 
 test('errors of every sort are listed together, by row, column and value', async () => {
-  const refusal = await getRefusal('formulas', [
+  const errorMessage = await getImportErrorMessage('formulas', [
     'Formula book',
     'Deck,Shade,Product,Base,Colorant,ml/L',
     'Coastal,CO-999,Interior Emulsion,Pastel base,PG,12',
@@ -84,7 +84,7 @@ test('errors of every sort are listed together, by row, column and value', async
     'Coastal,CO-101,Interior Emulsion,Mid base,PG,12',
   ]);
 
-  assert.deepEqual(refusal.split('\n'), [
+  assert.deepEqual(errorMessage.split('\n'), [
     'Nothing was imported.',
     'The file has 4 errors.',
     'Row 3, column Shade, value "CO-999": There is no such shade with deck "Coastal".',
@@ -97,14 +97,18 @@ test('errors of every sort are listed together, by row, column and value', async
 test('a long error list is cut, and its total stated', async () => {
   const rows = Array.from({ length: 300 }, (_, index) => `${PASTEL_FORMULA},X${index},none`);
 
-  const refusal = await getRefusal('formulas', [HEADER, ...rows]);
+  const errorMessage = await getImportErrorMessage('formulas', [HEADER, ...rows]);
 
-  assert.match(refusal, /has 600 errors\. The first 200 follow\./);
-  assert.equal(refusal.match(/^Row /gm).length, 200);
+  assert.match(errorMessage, /has 600 errors\. The first 200 follow\./);
+  assert.equal(errorMessage.match(/^Row /gm).length, 200);
 });
 
 test('one invalid row keeps every valid row out', async () => {
-  await getRefusal('formulas', [HEADER, `${PASTEL_FORMULA},PG,12`, `${DEEP_FORMULA},PG,-1`]);
+  await getImportErrorMessage('formulas', [
+    HEADER,
+    `${PASTEL_FORMULA},PG,12`,
+    `${DEEP_FORMULA},PG,-1`,
+  ]);
 
   assert.deepEqual(await selectLines(), []);
 });

@@ -84,7 +84,7 @@ describe('deleting catalogue rows', () => {
   });
 });
 
-describe('a refusal names the rule and the value', () => {
+describe('a constraint error names the rule and the value', () => {
   for (const [sql, message, detail] of [
     ['UPDATE pack_sizes SET tax_rate = 18', /tax_rate_must_be_a_fraction_below_1/, /18\.0000/],
     ['UPDATE pack_sizes SET base_price = -5', /base_price_must_not_be_negative/, /-5\.00/],

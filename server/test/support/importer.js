@@ -44,7 +44,7 @@ function setUpImporter() {
   }
 
   /** Returns the text that the operator sees for a file that must be refused. */
-  async function getRefusal(kindName, content) {
+  async function getImportErrorMessage(kindName, content) {
     const outcome = await importCsv(kindName, content).catch((error) => error);
     assert.ok(
       outcome instanceof ImportError,
@@ -58,7 +58,7 @@ function setUpImporter() {
     return (await context.pool.query({ text, rowMode: 'array' })).rows;
   }
 
-  return { context, writeCsv, importCsv, importSamples, getRefusal, selectValues };
+  return { context, writeCsv, importCsv, importSamples, getImportErrorMessage, selectValues };
 }
 
 module.exports = { getSamplePath, setUpImporter };
