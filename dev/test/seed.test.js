@@ -10,6 +10,8 @@ const { createTestDatabase } = require('../../server/test/support/database');
 const { verifyPassword } = require('../../server/utils/passwords');
 const { DEALER_ACCOUNT } = require('../seed/accounts/accounts');
 const { findItem } = require('../seed/accounts/find-item');
+const { createOrderEvents } = require('../seed/accounts/order-events');
+const { createRewardEvents } = require('../seed/accounts/reward-events');
 const { createCatalogue } = require('../seed/catalogue');
 const { isDatabaseEmpty, seedDatabase } = require('../seed/seed-database');
 const { TEST_LOGINS, TEST_PASSWORD } = require('../seed/test-logins');
@@ -71,6 +73,12 @@ describe('sample catalogue', () => {
     const names = await queryColumn('SELECT name FROM shades GROUP BY name HAVING count(*) > 1');
 
     assert.deepEqual(names, []);
+  });
+
+  it('repeats no hex', async () => {
+    const hexes = await queryColumn('SELECT upper(hex) FROM shades GROUP BY 1 HAVING count(*) > 1');
+
+    assert.deepEqual(hexes, []);
   });
 
   it('runs from light to dark in each strip, in code order', async () => {
@@ -145,6 +153,18 @@ describe('sample catalogue', () => {
 
     assert.deepEqual(jobIds, []);
   });
+});
+
+describe('sample history', () => {
+  for (const time of ['2027-01-01T00:00:10', '2028-02-29T09:38:00', '2029-12-31T23:59:59']) {
+    it(`lies in the past when it is created at ${time}`, () => {
+      const now = new Date(`${time}+05:30`);
+
+      const events = [...createOrderEvents(catalogue, now), ...createRewardEvents(catalogue, now)];
+
+      assert.ok(Math.max(...events.map(({ at }) => at)) < now);
+    });
+  }
 });
 
 describe('sample accounts', () => {

@@ -1,4 +1,4 @@
-const { clampChroma, formatHex, lerp } = require('culori');
+const { clampChroma, formatHex, lerp, oklch } = require('culori');
 
 const { createId } = require('../rows');
 const { FAN_DECKS, FIXED_SHADES } = require('./fan-decks');
@@ -10,6 +10,7 @@ const YELLOW_HUE = 98;
 const YELLOW_HUE_SPREAD = 45;
 // Pigments do not reach the most saturated colours of a screen.
 const MAX_GAMUT_RATIO = 0.88;
+const DUPLICATE_LIGHTNESS_STEP = 0.002;
 
 function getMaxChroma(lightness, hue) {
   return clampChroma({ mode: 'oklch', l: lightness, c: 0.4, h: hue }, 'oklch').c * MAX_GAMUT_RATIO;
@@ -25,7 +26,16 @@ function createStrip(hue, { lightness: [lightest, darkest], chroma, yellowOffset
   });
 }
 
-function createDeckShades({ name, codePrefix, firstNumber, sections }, generateName) {
+/** Pale tints of adjacent hues can round to one hex, so a repeated one is darkened until it is unique. */
+function allocateHex(hex, usedHexes) {
+  const color = oklch(hex);
+  while (usedHexes.has(formatHex(color))) color.l -= DUPLICATE_LIGHTNESS_STEP;
+  const uniqueHex = formatHex(color);
+  usedHexes.add(uniqueHex);
+  return uniqueHex;
+}
+
+function createDeckShades({ name, codePrefix, firstNumber, sections }, generateName, usedHexes) {
   const hexes = sections.flatMap(({ hues, tones }) =>
     hues.flatMap((hue) => tones.flatMap((tone) => createStrip(hue, tone))),
   );
@@ -35,7 +45,7 @@ function createDeckShades({ name, codePrefix, firstNumber, sections }, generateN
       id: getShadeId(code),
       fan_deck_id: createId('fan deck', name),
       code,
-      ...(FIXED_SHADES[code] ?? { name: generateName(hex), hex }),
+      ...(FIXED_SHADES[code] ?? { name: generateName(hex), hex: allocateHex(hex, usedHexes) }),
     };
   });
 }
@@ -54,9 +64,10 @@ function createFanDeckRows() {
 
 function createShadeRows() {
   const generateName = createNameGenerator(Object.values(FIXED_SHADES).map(({ name }) => name));
+  const usedHexes = new Set(Object.values(FIXED_SHADES).map(({ hex }) => hex.toLowerCase()));
   // The first deck is the largest. Naming it last leaves the unqualified names to the others.
   return FAN_DECKS.toReversed()
-    .map((deck) => createDeckShades(deck, generateName))
+    .map((deck) => createDeckShades(deck, generateName, usedHexes))
     .toReversed()
     .flat();
 }
