@@ -1,13 +1,21 @@
 // Importing this module gives a test file a mock server and, for each test, a new phone.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider, focusManager, timeoutManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { AppState, RefreshControl } from 'react-native';
 import { createFakePushService } from '../../dev/fakes/fakePushService';
 import { startMockServer } from '../../dev/mock-server';
 import App from '../App';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { createTokenStorage } from '../src/services/tokenStorage';
+import { holdTimers } from './heldTimers';
 import { createMemorySecureStore } from './memorySecureStore';
 import { setNetInfoState } from './netInfoMock';
 
@@ -16,13 +24,21 @@ export let server;
 /** The stand-ins that the app receives: `secureStore`, `pushService` and `documentService`. */
 export let phone;
 
-// React Query's garbage collection timers would keep Jest's worker alive.
+const intervalCallbacks = new Set();
+
+// React Query's garbage collection timers would keep Jest's worker alive. Its polls run only through
+// `runPolls`, so on a slow machine one cannot consume a fault that a test has queued.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  setInterval(callback) {
+    intervalCallbacks.add(callback);
+    return callback;
+  },
   clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
+  clearInterval: (callback) => intervalCallbacks.delete(callback),
 });
+
+const TOAST_DURATIONS_MS = [3000, 6000];
 
 const appStateListeners = new Set();
 
@@ -34,6 +50,8 @@ beforeEach(async () => {
   server.reset();
   await AsyncStorage.clear();
   jest.clearAllMocks();
+  // On a slow machine, a toast would otherwise close before the test reads or presses it.
+  TOAST_DURATIONS_MS.forEach(holdTimers);
   setNetInfoState({ isConnected: true, isInternetReachable: true });
   focusManager.setFocused(true);
   AppState.addEventListener.mockImplementation((eventName, listener) => {
@@ -103,6 +121,20 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export function typeText(fieldLabel, text) {
+  return fireEventAsync.changeText(screen.getByLabelText(fieldLabel), text);
+}
+
+export function pullToRefresh() {
+  const { onRefresh } = screen.UNSAFE_getAllByType(RefreshControl).at(-1).props;
+  return act(() => onRefresh());
+}
+
+/** Fires every query's active `refetchInterval` once. */
+export function runPolls() {
+  return act(async () => [...intervalCallbacks].forEach((callback) => callback()));
 }
 
 /** Turns airplane mode on or off. */

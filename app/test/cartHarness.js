@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addCartLine, createProduct } from '../../dev/mock-server/fixtures';
 import { renderScreen, server, waitUntilIdle } from './appHarness';
+import { getProduct } from './mockCatalogue';
 
 /** The labels of three lines, at 439.00, 1850.00 and 290.00 a pack. Tax is 18%. */
 export const SEA_MIST = 'Interior Emulsion, Pastel base, Sea Mist, 1 L';
 export const WALL_PRIMER = 'Wall Primer, 10 L';
 export const WOOD_PRIMER = 'Wood Primer, 1 L';
-
-export function getProduct(productName) {
-  return server.data.products.find((product) => product.name === productName);
-}
 
 /** Adds the product's first pack size to the server's cart, as another phone would. */
 export function addServerLine(productName, quantity = 1, shadeId) {
@@ -43,11 +39,6 @@ export async function renderCart() {
 
 export function getQuantityInput(lineLabel) {
   return screen.getByLabelText(`Packs of ${lineLabel}`);
-}
-
-export function pullToRefresh() {
-  const { onRefresh } = screen.UNSAFE_getAllByType(RefreshControl).at(-1).props;
-  return act(() => onRefresh());
 }
 
 /** No timer can fire between the presses, however slow the machine is. */

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSavedFormula } from '../../dev/mock-server/fixtures';
 import { renderScreen, server } from './appHarness';
 
@@ -16,10 +16,6 @@ export function renderFormulaScreen(params) {
 export async function renderLiveFormula(params) {
   await renderFormulaScreen(params);
   await waitForLivePrice();
-}
-
-export function typeText(fieldLabel, text) {
-  return fireEventAsync.changeText(screen.getByLabelText(fieldLabel), text);
 }
 
 /** Gives the first account a saved formula of Sea Mist, and returns it. */

@@ -1,9 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { server } from './appHarness';
-
-export function getShadeId(name) {
-  return server.data.shades.find((shade) => shade.name === name).id;
-}
 
 /** Presses the view, zone, side, room, deck or shade whose label starts with `name`. */
 export async function selectOption(name) {

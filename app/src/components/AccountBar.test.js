@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import {
   getCurrentRoute,
+  launchApp,
   pressButton,
   renderScreen,
   restartApp,
+  runPolls,
   server,
   setOffline,
+  submitSignIn,
+  waitUntilIdle,
   waitUntilStored,
 } from '../../test/appHarness';
 
@@ -24,6 +28,19 @@ describe('AccountBar', () => {
     await pressButton(/open Rewards/);
 
     expect(getCurrentRoute().name).toBe('Rewards');
+  });
+
+  test('loads the account without a tap after a failure', async () => {
+    server.faults.failNext('GET /me');
+    await launchApp();
+    await submitSignIn(server.data.accounts[0]);
+    await screen.findByText('Coastal');
+    await waitUntilIdle();
+    expect(screen.queryByText('Lakeview Paints')).toBeNull();
+
+    await runPolls();
+
+    expect(await screen.findByText('Lakeview Paints')).toBeOnTheScreen();
   });
 
   test('shows the stored account after a cold start in airplane mode', async () => {

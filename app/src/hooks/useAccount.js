@@ -1,12 +1,18 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import { fetchAccount, updateAccount } from '../services/api/account';
+import { getRetryInterval } from '../services/queryClient';
 
 export const ACCOUNT_KEY = ['account'];
 
 export function useAccount(options) {
   const { apiClient } = useServices();
-  return useQuery({ queryKey: ACCOUNT_KEY, queryFn: () => fetchAccount(apiClient), ...options });
+  return useQuery({
+    queryKey: ACCOUNT_KEY,
+    queryFn: () => fetchAccount(apiClient),
+    refetchInterval: getRetryInterval,
+    ...options,
+  });
 }
 
 export function useUpdateAccount() {

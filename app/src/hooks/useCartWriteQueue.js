@@ -17,14 +17,14 @@ export function useCartWriteQueue() {
   const services = useServices();
   const showToast = useToast();
 
-  function handleEditRefused({ line }, error) {
+  function handleEditRejected({ line }, error) {
     showToast(`${formatItemTitle(line)}: ${getErrorMessage(error)}`, { tone: 'error' });
     if (error.code === 'item_unavailable') invalidateProducts(services.queryClient);
   }
 
   return function enqueueCartWrite(runWrite) {
     const write = Promise.allSettled([lastWriteByRuntime.get(services)])
-      .then(() => sendDraftEdits(services, handleEditRefused))
+      .then(() => sendDraftEdits(services, handleEditRejected))
       .then(runWrite);
     lastWriteByRuntime.set(services, write);
     return write;

@@ -5,16 +5,15 @@ import {
   navigateTo,
   pressButton,
   server,
+  waitUntilIdle,
 } from '../../test/appHarness';
-import {
-  WALL_PRIMER,
-  addServerLine,
-  getProduct,
-  pressButtonsAtOnce,
-  renderCart,
-} from '../../test/cartHarness';
+import { WALL_PRIMER, addServerLine, pressButtonsAtOnce, renderCart } from '../../test/cartHarness';
+import { holdTimers } from '../../test/heldTimers';
+import { getProduct } from '../../test/mockCatalogue';
 
 const INCREASE = `Increase Packs of ${WALL_PRIMER}`;
+const DOUBLE_TAP_INTERVAL_MS = 600;
+const REQUEST_TIMEOUT_MS = 15000;
 
 function updatePackSize(changes) {
   Object.assign(getProduct('Wall Primer').packSizes[0], changes);
@@ -113,6 +112,20 @@ describe('a price change', () => {
     expect(server.data.orders).toMatchObject([{ total: '4484.00' }]);
   });
 
+  test('ignores the second half of a double tap', async () => {
+    updatePackSize({ basePrice: '1900.00' });
+    const endInterval = holdTimers(DOUBLE_TAP_INTERVAL_MS);
+    await pressButton('Place order');
+    await screen.findByText('Prices updated');
+    await waitUntilIdle();
+
+    await pressButtonsAtOnce(['Place order']);
+    endInterval();
+
+    await screen.findByRole('button', { name: 'Place order', disabled: false });
+    expect(findRequests('POST /orders')).toHaveLength(1);
+  });
+
   test('includes a change of the tax rate', async () => {
     updatePackSize({ taxRate: '0.2800' });
 
@@ -169,6 +182,16 @@ describe('a failed checkout', () => {
     await pressButton('Place order');
 
     expect(await screen.findByText("We couldn't finish your order")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total, ₹4,366.00')).toBeOnTheScreen();
+  });
+
+  test('keeps the cart and offers a retry after a timeout', async () => {
+    const fireTimeout = holdTimers(REQUEST_TIMEOUT_MS);
+    await submitHeldOrder();
+
+    fireTimeout();
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
     expect(screen.getByLabelText('Total, ₹4,366.00')).toBeOnTheScreen();
   });
 

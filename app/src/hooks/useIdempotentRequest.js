@@ -10,12 +10,6 @@ import {
 } from '../store/idempotencyKeysSlice';
 import { isRejection } from '../utils/errors';
 
-const LOOKUP_KEY = ['idempotencyLookup'];
-
-export function invalidateIdempotencyLookups(queryClient) {
-  return queryClient.invalidateQueries({ queryKey: LOOKUP_KEY });
-}
-
 /**
  * A mutation that places one order or redemption (`kind`), however often it is retried.
  * `sendRequest(key, variables)` sends it. The result is `{ data, isAlreadyPlaced }`, where
@@ -26,7 +20,8 @@ export function useIdempotentMutation({ kind, sendRequest, ...mutationOptions })
   const store = useStore();
 
   async function sendWithKey(variables) {
-    const key = selectIdempotencyKey(store.getState(), kind) ?? randomUUID();
+    const pendingKey = selectIdempotencyKey(store.getState(), kind);
+    const key = pendingKey ?? randomUUID();
     store.dispatch(setIdempotencyKey({ kind, key }));
     // The key must survive the app being killed while the request is in flight.
     await deviceStorage.waitForWrites();
@@ -35,9 +30,12 @@ export function useIdempotentMutation({ kind, sendRequest, ...mutationOptions })
       store.dispatch(clearIdempotencyKey(kind));
       return { data, isAlreadyPlaced: false };
     } catch (error) {
-      if (isRejection(error)) store.dispatch(clearIdempotencyKey(kind));
-      if (error.code === 'idempotency_key_reused')
+      if (error.code === 'idempotency_key_reused') {
+        store.dispatch(clearIdempotencyKey(kind));
         return { data: error.data, isAlreadyPlaced: true };
+      }
+      // A rejected retry does not reveal the outcome of the earlier attempt, so it keeps the key.
+      if (isRejection(error) && pendingKey === null) store.dispatch(clearIdempotencyKey(kind));
       throw error;
     }
   }
@@ -48,15 +46,16 @@ export function useIdempotentMutation({ kind, sendRequest, ...mutationOptions })
 /**
  * Looks up a key whose outcome is unknown: after the failure, and on every start, reconnection and
  * return to the foreground. It places nothing. `fetchPage({ idempotencyKey })` lists the matches. A
- * key without a match is kept, because its request may still be on its way.
+ * key without a match is kept, because its request may still be on its way. `affectedValue` is one
+ * that a successful request changes, and each change of it repeats the lookup.
  */
-export function useIdempotencyRecovery({ kind, fetchPage, onRecovered }) {
+export function useIdempotencyRecovery({ kind, affectedValue, fetchPage, onRecovered }) {
   const dispatch = useDispatch();
   const idempotencyKey = useSelector((state) => selectIdempotencyKey(state, kind));
   const isSending = useIsMutating({ mutationKey: [kind] }) > 0;
 
   const { data: page } = useQuery({
-    queryKey: [...LOOKUP_KEY, idempotencyKey],
+    queryKey: ['idempotencyLookup', idempotencyKey, affectedValue],
     queryFn: () => fetchPage({ idempotencyKey }),
     enabled: idempotencyKey !== null && !isSending,
     staleTime: 0,

@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchOrders } from '../services/api/orders';
 import { useCartQuery } from './useCart';
-import { invalidateIdempotencyLookups, useIdempotencyRecovery } from './useIdempotentRequest';
+import { useIdempotencyRecovery } from './useIdempotentRequest';
 import { useOrderCompletion } from './useOrderCompletion';
 import { invalidateOrders } from './useOrders';
 
@@ -12,13 +11,9 @@ export function useOrderRecovery() {
   const completeOrder = useOrderCompletion();
   const cartVersion = useCartQuery().data?.version;
 
-  // An order empties the cart, so a new version is the moment to repeat a lookup that found nothing.
-  useEffect(() => {
-    invalidateIdempotencyLookups(queryClient);
-  }, [cartVersion, queryClient]);
-
   useIdempotencyRecovery({
     kind: 'order',
+    affectedValue: cartVersion,
     fetchPage: (filter) => fetchOrders(apiClient, filter),
     onRecovered(order) {
       invalidateOrders(queryClient);

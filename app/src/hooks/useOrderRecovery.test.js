@@ -3,6 +3,7 @@ import {
   findRequests,
   getCurrentRoute,
   pressButton,
+  pullToRefresh,
   restartApp,
   server,
   setOffline,
@@ -12,7 +13,6 @@ import {
   WALL_PRIMER,
   addServerLine,
   getServerQuantities,
-  pullToRefresh,
   renderCart,
 } from '../../test/cartHarness';
 

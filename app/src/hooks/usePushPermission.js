@@ -37,7 +37,7 @@ export function useRequestPushPermission() {
   return useMutation({
     mutationFn: () => pushService.register(),
     onSettled() {
-      // Android allows a second request after a refusal, so the permission stays "undetermined".
+      // Android allows a second request after a denial, so the permission stays "undetermined".
       dismissPrompt();
       return queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
     },

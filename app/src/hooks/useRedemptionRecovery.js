@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchRedemptions } from '../services/api/rewards';
 import { invalidateAccount, useAccount } from './useAccount';
-import { invalidateIdempotencyLookups, useIdempotencyRecovery } from './useIdempotentRequest';
+import { useIdempotencyRecovery } from './useIdempotentRequest';
 import { invalidateRewards } from './useRewards';
 import { useShowRedemption } from './useShowRedemption';
 
@@ -14,13 +13,9 @@ export function useRedemptionRecovery() {
   const showRedemption = useShowRedemption();
   const pointsBalance = useAccount().data?.pointsBalance;
 
-  // A redemption changes the balance, so a lookup that failed or ran too early is repeated then.
-  useEffect(() => {
-    invalidateIdempotencyLookups(queryClient);
-  }, [pointsBalance, queryClient]);
-
   useIdempotencyRecovery({
     kind: 'redemption',
+    affectedValue: pointsBalance,
     fetchPage: (filter) => fetchRedemptions(apiClient, filter),
     onRecovered(redemption) {
       invalidateRewards(queryClient);

@@ -78,7 +78,7 @@ export function useRedeemGift() {
   return useIdempotentMutation({
     kind: 'redemption',
     sendRequest: (idempotencyKey, variables) => redeemGift(apiClient, idempotencyKey, variables),
-    // A refusal also means that the balance or the stock on the phone is out of date.
+    // A rejection also means that the balance or the stock on the phone is out of date.
     onSettled() {
       invalidateRewards(queryClient);
       invalidateAccount(queryClient);

@@ -60,15 +60,8 @@ export function useSaveFormula() {
 
 export function useDeleteSavedFormula() {
   const { apiClient } = useServices();
-
-  async function deleteIfPresent(savedFormulaId) {
-    try {
-      await deleteSavedFormula(apiClient, savedFormulaId);
-    } catch (error) {
-      if (error.code !== 'not_found') throw error;
-    }
+  return useSavedFormulaMutation(async (savedFormulaId) => {
+    await deleteSavedFormula(apiClient, savedFormulaId);
     return savedFormulaId;
-  }
-
-  return useSavedFormulaMutation(deleteIfPresent, omitById);
+  }, omitById);
 }

@@ -35,14 +35,7 @@ export function useSaveScheme() {
   );
 }
 
-/** Also succeeds when another phone has already deleted the scheme. */
 export function useDeleteScheme() {
   const { apiClient } = useServices();
-  return useSchemeMutation(async (schemeId) => {
-    try {
-      await deleteSavedScheme(apiClient, schemeId);
-    } catch (error) {
-      if (error.code !== 'not_found') throw error;
-    }
-  });
+  return useSchemeMutation((schemeId) => deleteSavedScheme(apiClient, schemeId));
 }

@@ -3,15 +3,12 @@ import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchDeckShadesIfModified, fetchFanDecks } from '../services/api/catalogue';
+import { getRetryInterval } from '../services/queryClient';
 
 const FAN_DECKS_KEY = ['fanDecks'];
 const DECK_SHADES_KEY = ['deckShades'];
-const RETRY_INTERVAL_MS = 15000;
 
-const CATALOGUE_OPTIONS = {
-  staleTime: 5 * 60 * 1000,
-  refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
-};
+const CATALOGUE_OPTIONS = { staleTime: 5 * 60 * 1000, refetchInterval: getRetryInterval };
 
 // The cache holds rows instead of objects, which halves the stored size: 1.6 MB for 20,000 shades.
 function encodeShade({ id, code, name, hex, hasFormula }) {

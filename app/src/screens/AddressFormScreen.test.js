@@ -78,6 +78,19 @@ describe('AddressFormScreen', () => {
     expect(screen.getByLabelText('Street address')).toHaveDisplayValue('Plot 7, MIDC');
   });
 
+  test('does not create a duplicate when retried after a lost response', async () => {
+    await openForm('Add an address');
+    fillFields(GODOWN_FIELDS);
+    server.faults.dropNextResponse('POST /addresses');
+    await pressButton('Save address');
+    await screen.findByText(/couldn't reach/);
+
+    await pressButton('Save address');
+
+    await screen.findByText('Address saved');
+    expect(server.data.addresses).toMatchObject([{ label: 'Main shop' }, { label: 'Godown' }]);
+  });
+
   test('asks before leaving with unsaved edits', async () => {
     await openForm('Add an address');
 

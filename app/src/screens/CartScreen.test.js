@@ -3,6 +3,7 @@ import {
   getCurrentRoute,
   navigateTo,
   pressButton,
+  pullToRefresh,
   renderScreen,
   restartApp,
   server,
@@ -14,12 +15,11 @@ import {
   WALL_PRIMER,
   addSeaMistLine,
   addServerLine,
-  getProduct,
   getQuantityInput,
   getServerQuantities,
-  pullToRefresh,
   renderCart,
 } from '../../test/cartHarness';
+import { getProduct } from '../../test/mockCatalogue';
 
 describe('CartScreen with two lines', () => {
   beforeEach(() => {

@@ -4,6 +4,7 @@ import {
   getCurrentRoute,
   navigateTo,
   pressButton,
+  pullToRefresh,
   renderScreen,
   restartApp,
   server,
@@ -11,9 +12,8 @@ import {
   waitUntilIdle,
   waitUntilStored,
 } from '../../test/appHarness';
-import { pullToRefresh } from '../../test/cartHarness';
+import { getShadeId } from '../../test/mockCatalogue';
 import { listShadeLabels, searchForShades } from '../../test/shadeActions';
-import { getShadeId } from '../../test/visualizeActions';
 
 async function renderFanDecks() {
   await renderScreen('Formulate');

@@ -7,8 +7,9 @@ import {
   pressButton,
   pressControl,
   server,
+  typeText,
 } from '../../test/appHarness';
-import { renderFormulaScreen, renderLiveFormula, typeText } from '../../test/formulaActions';
+import { renderFormulaScreen, renderLiveFormula } from '../../test/formulaActions';
 
 describe('FormulaScreen', () => {
   test('shows the base and each colorant amount for one pack', async () => {
@@ -114,14 +115,14 @@ describe('FormulaScreen', () => {
       expect(getCurrentRoute().name).toBe('Cart');
     });
 
-    test("shows the server's refusal", async () => {
+    test("shows the server's rejection", async () => {
       const packSizeId = server.data.products[0].packSizes[0].id;
       addCartLine(server.data, { packSizeId, shadeId: server.data.shades[0].id, quantity: 999 });
       await renderLiveFormula();
 
       await pressButton('Add to cart');
 
-      expect(await screen.findByText(/999/)).toBeOnTheScreen();
+      expect(await screen.findByText('Each line takes 1 to 999 packs.')).toBeOnTheScreen();
     });
   });
 

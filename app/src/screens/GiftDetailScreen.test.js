@@ -37,7 +37,7 @@ describe('the quantity', () => {
     expect(screen.getByLabelText('Balance after, 100')).toBeOnTheScreen();
   });
 
-  test('falls to the remaining stock after a refusal', async () => {
+  test('falls to the remaining stock after a rejection', async () => {
     await renderGiftDetail();
     await pressButton('Increase Quantity');
     server.data.gifts[0].stock = 1;

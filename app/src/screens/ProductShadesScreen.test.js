@@ -7,7 +7,7 @@ import {
   server,
   setOffline,
 } from '../../test/appHarness';
-import { getProduct } from '../../test/cartHarness';
+import { getProduct } from '../../test/mockCatalogue';
 import { listShadeLabels } from '../../test/shadeActions';
 
 function renderProductShades(productName) {

@@ -14,11 +14,11 @@ import {
   addFillerLines,
   addSeaMistLine,
   addServerLine,
-  getProduct,
   getQuantityInput,
   getServerQuantities,
   pressButtonsAtOnce,
 } from '../../test/cartHarness';
+import { getProduct } from '../../test/mockCatalogue';
 
 async function renderProducts(category = 'Primers') {
   await renderScreen('Products', { category });

@@ -8,9 +8,10 @@ import {
   restartApp,
   server,
   setOffline,
+  typeText,
   waitUntilStored,
 } from '../../test/appHarness';
-import { addSavedFormula, typeText, waitForLivePrice } from '../../test/formulaActions';
+import { addSavedFormula, waitForLivePrice } from '../../test/formulaActions';
 
 const SEARCH_LABEL = 'Customer, job or shade';
 

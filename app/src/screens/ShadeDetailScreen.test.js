@@ -10,8 +10,8 @@ import {
   setOffline,
   waitUntilStored,
 } from '../../test/appHarness';
+import { getShadeId } from '../../test/mockCatalogue';
 import { listShadeLabels } from '../../test/shadeActions';
-import { getShadeId } from '../../test/visualizeActions';
 
 function renderShade(name) {
   return renderScreen('ShadeDetail', { shadeId: getShadeId(name) });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
 import { createAnnouncement } from '../../../dev/mock-server/fixtures';
 import {
   launchApp,
   navigateTo,
   pressButton,
+  pullToRefresh,
   renderScreen,
   restartApp,
   server,
@@ -15,10 +15,6 @@ import {
 } from '../../test/appHarness';
 
 const PROMOTION_TITLE = 'Monsoon offer on exterior paints';
-
-function pullToRefresh() {
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
-}
 
 describe('UpdatesScreen', () => {
   test('lists announcements newest first, with their type and read state', async () => {
@@ -91,7 +87,7 @@ describe('UpdatesScreen', () => {
     await waitUntilIdle();
     server.faults.failNext('GET /announcements');
 
-    pullToRefresh();
+    await pullToRefresh();
 
     expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
     expect(screen.getByText(PROMOTION_TITLE)).toBeOnTheScreen();

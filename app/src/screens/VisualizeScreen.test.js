@@ -14,7 +14,8 @@ import {
   setOffline,
   waitUntilStored,
 } from '../../test/appHarness';
-import { findRoom, getShadeId, selectOption } from '../../test/visualizeActions';
+import { getShadeId } from '../../test/mockCatalogue';
+import { findRoom, selectOption } from '../../test/visualizeActions';
 
 function getWallsFill(element) {
   return within(element).getAllByTestId('zone-walls')[0].props.fill.payload;

@@ -12,7 +12,7 @@ import { fetchOrders } from './api/orders';
 import { invalidateCart, loadCart, reloadCart, storeCart } from './cartCache';
 
 const MAX_ATTEMPT_COUNT = 5;
-const REFUSED_EDIT_CODES = ['item_unavailable', 'line_limit', 'quantity_limit'];
+const REJECTED_EDIT_CODES = ['item_unavailable', 'line_limit', 'quantity_limit'];
 const UNKNOWN_OUTCOME_MESSAGE =
   "We couldn't confirm that. Check your cart before you add it again.";
 
@@ -30,7 +30,7 @@ async function writeLines(services, getLines) {
     try {
       return storeCart(queryClient, await replaceCart(apiClient, { version: cart.version, items }));
     } catch (error) {
-      if (REFUSED_EDIT_CODES.includes(error.code)) invalidateCart(queryClient);
+      if (REJECTED_EDIT_CODES.includes(error.code)) invalidateCart(queryClient);
       if (error.code !== 'cart_changed' || attemptCount === MAX_ATTEMPT_COUNT) throw error;
       cart = error.data;
       await storeCart(queryClient, cart);
@@ -49,37 +49,37 @@ async function excludeOrderedEdits({ apiClient, store }, edits) {
   return edits.filter((edit) => findLine(draftLines, edit.line));
 }
 
-async function sendEdits(services, edits, onEditRefused) {
+async function sendEdits(services, edits, onEditRejected) {
   try {
     await writeLines(services, async (cart) =>
       applyEdits(cart.items, await excludeOrderedEdits(services, edits)),
     );
   } catch (error) {
-    if (!REFUSED_EDIT_CODES.includes(error.code)) throw error;
-    if (edits.length > 1) return sendEditsSeparately(services, edits, onEditRefused);
-    onEditRefused(edits[0], error);
+    if (!REJECTED_EDIT_CODES.includes(error.code)) throw error;
+    if (edits.length > 1) return sendEditsSeparately(services, edits, onEditRejected);
+    onEditRejected(edits[0], error);
   }
   services.store.dispatch(clearSentEdits(edits));
 }
 
-/** A refusal does not name its line. Removals go first, because they make room for new lines. */
-async function sendEditsSeparately(services, edits, onEditRefused) {
+/** A rejection does not name its line. Removals go first, because they make room for new lines. */
+async function sendEditsSeparately(services, edits, onEditRejected) {
   for (const edit of [...edits].sort((first, second) => first.quantity - second.quantity)) {
-    await sendEdits(services, [edit], onEditRefused);
+    await sendEdits(services, [edit], onEditRejected);
   }
 }
 
 /**
- * Sends the draft's edits. One that the server refuses is dropped and passed to
- * `onEditRefused(edit, error)`. After any other failure the edits stay in the draft.
+ * Sends the draft's edits. One that the server rejects is dropped and passed to
+ * `onEditRejected(edit, error)`. After any other failure the edits stay in the draft.
  */
-export async function sendDraftEdits(services, onEditRefused) {
+export async function sendDraftEdits(services, onEditRejected) {
   const { store } = services;
   const edits = selectCartEdits(store.getState());
   if (edits.length === 0) return;
   store.dispatch(setSyncFailed(false));
   try {
-    await sendEdits(services, edits, onEditRefused);
+    await sendEdits(services, edits, onEditRejected);
   } catch (error) {
     store.dispatch(setSyncFailed(true));
     throw error;

@@ -1,5 +1,6 @@
 import { findRequests, server } from '../../test/appHarness';
-import { addServerLine, getProduct, getServerQuantities } from '../../test/cartHarness';
+import { addServerLine, getServerQuantities } from '../../test/cartHarness';
+import { getProduct } from '../../test/mockCatalogue';
 import { getErrorMessage } from '../utils/errors';
 import { createApiClient } from './api/apiClient';
 import { requestTokens } from './api/auth';

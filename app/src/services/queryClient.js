@@ -2,6 +2,12 @@ import { QueryClient } from '@tanstack/react-query';
 import { PERSISTED_QUERY_COUNTS } from '../constants/persistedQueries';
 
 const STALE_TIME_MS = 30000;
+const RETRY_INTERVAL_MS = 15000;
+
+/** The `refetchInterval` of a query that every screen needs, which must recover without a tap. */
+export function getRetryInterval({ state }) {
+  return state.status === 'error' && RETRY_INTERVAL_MS;
+}
 
 export function createQueryClient() {
   const queryClient = new QueryClient({

@@ -40,6 +40,13 @@ async function readAfterRestart(queryKey) {
   return nextQueryClient.getQueryData(queryKey);
 }
 
+/** Caches the orders with ids from 1 to `orderCount`, oldest first. */
+function cacheOrders(orderCount, startTime = 0) {
+  for (let id = 1; id <= orderCount; id += 1) {
+    queryClient.setQueryData(['order', id], { id }, { updatedAt: startTime + id });
+  }
+}
+
 describe('query persistence', () => {
   test('restores shades after 40 days', async () => {
     queryClient.setQueryData(DECK_KEY, ['Sea Mist'], { updatedAt: Date.now() - 40 * DAY_MS });
@@ -84,12 +91,42 @@ describe('query persistence', () => {
   });
 
   test('drops the oldest order when a 21st is stored', async () => {
-    for (let index = 1; index <= 21; index += 1) {
-      queryClient.setQueryData(['order', index], { index }, { updatedAt: index });
-    }
+    cacheOrders(21);
 
     expect(await readAfterRestart(['order', 1])).toBeUndefined();
-    expect(await readAfterRestart(['order', 2])).toEqual({ index: 2 });
+    expect(await readAfterRestart(['order', 2])).toEqual({ id: 2 });
+  });
+
+  test('stores every concurrently prefetched order when 20 are already stored', async () => {
+    cacheOrders(20);
+    let resolveResponse;
+    const response = new Promise((resolve) => (resolveResponse = resolve));
+    queryClient.prefetchQuery({ queryKey: ['order', 22], queryFn: () => response });
+
+    queryClient.setQueryData(['order', 21], { id: 21 });
+    resolveResponse({ id: 22 });
+
+    expect(await readAfterRestart(['order', 22])).toEqual({ id: 22 });
+  });
+
+  test('stores a new order when 20 were stored while the clock was ahead', async () => {
+    cacheOrders(20, Date.now() + 365 * DAY_MS);
+
+    queryClient.setQueryData(['order', 21], { id: 21 });
+
+    expect(await readAfterRestart(['order', 21])).toEqual({ id: 21 });
+  });
+
+  test('stores only the first 3 pages of a list', async () => {
+    queryClient.setQueryData(['orders'], {
+      pages: [1, 2, 3, 4],
+      pageParams: [null, 'b', 'c', 'd'],
+    });
+
+    expect(await readAfterRestart(['orders'])).toEqual({
+      pages: [1, 2, 3],
+      pageParams: [null, 'b', 'c'],
+    });
   });
 
   test('restores the other queries when one entry is corrupt', async () => {

@@ -126,6 +126,7 @@ describe('signing out', () => {
     const recentShadeId = server.data.shades[0].id;
     await navigateTo('ShadeDetail', { shadeId: recentShadeId });
     await waitUntilStored('14 Market Road');
+    await waitFor(() => expect(readMemoryText()).toContain(`"shadeIds":["${recentShadeId}"]`));
     await signOut();
 
     await signIn(server.data.accounts[1]);

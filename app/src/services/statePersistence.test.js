@@ -1,4 +1,7 @@
+import snapshot from '../../test/fixtures/storageVersion1.json';
 import { createStore } from '../store/createStore';
+import { selectIdempotencyKey } from '../store/idempotencyKeysSlice';
+import { selectPreferences } from '../store/preferencesSlice';
 import { addRecentShade, selectRecentShadeIds } from '../store/recentShadesSlice';
 import { startSession } from '../store/sessionSlice';
 import { createDeviceStorage } from './deviceStorage';
@@ -6,10 +9,10 @@ import { persistState, restoreState } from './statePersistence';
 
 const deviceStorage = createDeviceStorage();
 
-async function readRecentShadeIdsAfterRestart() {
+async function readStateAfterRestart() {
   const store = createStore();
   await restoreState({ store, deviceStorage });
-  return selectRecentShadeIds(store.getState());
+  return store.getState();
 }
 
 beforeEach(() => deviceStorage.clear());
@@ -22,21 +25,21 @@ describe('state persistence', () => {
 
     for (const shadeId of ['a', 'b', 'a']) store.dispatch(addRecentShade(shadeId));
 
-    expect(await readRecentShadeIdsAfterRestart()).toEqual(['a', 'b']);
+    expect(selectRecentShadeIds(await readStateAfterRestart())).toEqual(['a', 'b']);
   });
 
-  test('opens format version 1', async () => {
-    await deviceStorage.setItem(
-      'state',
-      '{"version":1,"state":{"recentShades":{"shadeIds":["a"]}}}',
-    );
+  test('restores the pending order key and the preferences of format version 1', async () => {
+    await deviceStorage.setItem('state', snapshot.asyncStorage['state#0']);
 
-    expect(await readRecentShadeIdsAfterRestart()).toEqual(['a']);
+    const state = await readStateAfterRestart();
+
+    expect(selectIdempotencyKey(state, 'order')).toEqual(expect.any(String));
+    expect(selectPreferences(state)).toMatchObject({ lastVolumeMl: 4000, areaUnit: 'sqM' });
   });
 
   test('starts from the initial state when the entry is corrupt', async () => {
     await deviceStorage.setItem('state', '{"version":1,"sta');
 
-    expect(await readRecentShadeIdsAfterRestart()).toEqual([]);
+    expect(selectRecentShadeIds(await readStateAfterRestart())).toEqual([]);
   });
 });

@@ -14,7 +14,7 @@ export class ApiError extends Error {
   }
 }
 
-/** True when the API refused the request, so it changed nothing. Any other failure may have. */
+/** True when the API rejected the request, so it changed nothing. Any other failure may have. */
 export function isRejection(error) {
   return error instanceof ApiError && error.code !== undefined && error.status < 500;
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './searchText';
+import { filterBySearchTerms } from './searchText';
 
 export function filterByCategory(products, categoryName) {
   return products.filter((product) => product.category === categoryName);
@@ -14,13 +14,12 @@ export function listCategories(products) {
   });
 }
 
-/** Each word must occur in the name, the base or the category, in any order. */
 export function searchProducts(products, searchText) {
-  const words = searchText.split(/[\s,]+/).map(normalizeSearchText);
-  return products.filter(({ name, baseName, category }) => {
-    const searchKey = normalizeSearchText([name, baseName, category].join(','));
-    return words.every((word) => searchKey.includes(word));
-  });
+  return filterBySearchTerms(products, searchText, ({ name, baseName, category }) => [
+    name,
+    baseName,
+    category,
+  ]);
 }
 
 /** The cart line of an untinted pack that is not in the cart yet. */

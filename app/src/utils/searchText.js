@@ -4,3 +4,16 @@ const IGNORED_CHARACTERS = /[\s\u0300-\u036f\u2010-\u2015-]/g;
 export function normalizeSearchText(text) {
   return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
+
+/** Keeps the items whose `getFields(item)` contain every term of `searchText`, in any order. */
+export function filterBySearchTerms(items, searchText, getFields) {
+  const terms = searchText
+    .split(/[\s,]+/)
+    .map(normalizeSearchText)
+    .filter(Boolean);
+  if (terms.length === 0) return items;
+  return items.filter((item) => {
+    const searchKey = normalizeSearchText(getFields(item).join(','));
+    return terms.every((term) => searchKey.includes(term));
+  });
+}

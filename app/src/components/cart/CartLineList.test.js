@@ -9,7 +9,7 @@ jest.mock('../AppText', () => ({
   default: jest.fn(jest.requireActual('../AppText').default),
 }));
 
-function listRenderedWords() {
+function listRenderedTexts() {
   const texts = AppText.mock.calls.map(([props]) => String(props.children));
   return [...new Set(texts)].filter((text) => !text.startsWith('₹'));
 }
@@ -29,7 +29,7 @@ describe('CartLineList with 100 lines', () => {
     await pressButton('Increase Packs of Filler 3, 1 L');
     await screen.findByLabelText('Total, ₹36,108.00');
 
-    expect(listRenderedWords()).toEqual([
+    expect(listRenderedTexts()).toEqual([
       'Filler 3 · 1\u00a0L',
       'Subtotal',
       'Tax',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, server, setOffline } from '../../../test/appHarness';
-import { renderLiveFormula, typeText } from '../../../test/formulaActions';
+import { pressButton, pressControl, server, setOffline, typeText } from '../../../test/appHarness';
+import { renderLiveFormula } from '../../../test/formulaActions';
 
 async function renderCalculator(params) {
   await renderLiveFormula(params);
@@ -80,14 +80,14 @@ describe('PaintCalculatorSheet', () => {
     expect(await screen.findByText(/more than 10,000 litres/)).toBeOnTheScreen();
   });
 
-  test('shows a refusal and keeps the area', async () => {
+  test('shows a rejection and keeps the area', async () => {
     await renderCalculator();
     await typeText('Area in sq ft', '1500');
     server.faults.failNext('PUT /cart', 422, 'line_limit');
 
     await pressButton('Add mix to cart');
 
-    await screen.findByText(/100/);
+    await screen.findByText(/^A cart holds up to 100 lines/);
     expect(screen.getByLabelText('Area in sq ft')).toHaveDisplayValue('1500');
   });
 

@@ -5,8 +5,9 @@ import {
   pressControl,
   server,
   setOffline,
+  typeText,
 } from '../../../test/appHarness';
-import { JOB_FIELD_LABEL, renderLiveFormula, typeText } from '../../../test/formulaActions';
+import { JOB_FIELD_LABEL, renderLiveFormula } from '../../../test/formulaActions';
 
 const SAVED_MESSAGE = 'Added to Saved formulas';
 

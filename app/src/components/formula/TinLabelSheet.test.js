@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { phone, pressButton } from '../../../test/appHarness';
-import { JOB_FIELD_LABEL, renderLiveFormula, typeText } from '../../../test/formulaActions';
+import { phone, pressButton, typeText } from '../../../test/appHarness';
+import { JOB_FIELD_LABEL, renderLiveFormula } from '../../../test/formulaActions';
 
 function getPrintedHtml() {
   return phone.documentService.printDocument.mock.lastCall[0].html;

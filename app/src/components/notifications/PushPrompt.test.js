@@ -25,7 +25,7 @@ describe('PushPrompt', () => {
     },
   );
 
-  test('closes after a refusal that leaves the system able to ask again', async () => {
+  test('closes after a denial that leaves the system able to ask again', async () => {
     phone.pushService.permission = 'undetermined';
     jest.spyOn(phone.pushService, 'register').mockResolvedValue(null);
     await renderScreen('Updates');

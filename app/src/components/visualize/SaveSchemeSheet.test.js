@@ -8,7 +8,8 @@ import {
   setOffline,
   waitUntilIdle,
 } from '../../../test/appHarness';
-import { findRoom, getShadeId, selectOption } from '../../../test/visualizeActions';
+import { getShadeId } from '../../../test/mockCatalogue';
+import { findRoom, selectOption } from '../../../test/visualizeActions';
 
 async function openSheet() {
   await renderScreen('Visualize', { walls: getShadeId('Sea Mist') });

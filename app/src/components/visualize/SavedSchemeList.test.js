@@ -11,7 +11,8 @@ import {
   setOffline,
   waitUntilStored,
 } from '../../../test/appHarness';
-import { findRoom, getShadeId, selectOption } from '../../../test/visualizeActions';
+import { getShadeId } from '../../../test/mockCatalogue';
+import { findRoom, selectOption } from '../../../test/visualizeActions';
 
 function addSavedScheme(overrides) {
   const savedScheme = createSavedScheme({ name: 'Client A', ...overrides });

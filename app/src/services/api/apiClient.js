@@ -71,6 +71,15 @@ export function createApiClient({ httpClient, onTokensRefreshed, onSessionReject
     return sendRequest({ method: 'GET', url, params, headers: { 'If-None-Match': etag } });
   }
 
+  /** Also succeeds when another phone, or an attempt whose response was lost, has deleted it. */
+  async function deleteResource(url) {
+    try {
+      await sendRequest({ method: 'DELETE', url });
+    } catch (error) {
+      if (error.code !== 'not_found') throw error;
+    }
+  }
+
   return {
     openSession,
     closeSession,
@@ -79,6 +88,6 @@ export function createApiClient({ httpClient, onTokensRefreshed, onSessionReject
     post: (url, data, headers) => requestData({ method: 'POST', url, data, headers }),
     put: (url, data) => requestData({ method: 'PUT', url, data }),
     patch: (url, data) => requestData({ method: 'PATCH', url, data }),
-    delete: (url) => requestData({ method: 'DELETE', url }),
+    delete: deleteResource,
   };
 }

@@ -11,13 +11,18 @@ beforeEach(async () => {
 
 afterEach(() => server.close());
 
-async function createExpiredClient() {
+async function createSignedInClient() {
   const httpClient = createHttpClient(server.url);
   const callbacks = { onTokensRefreshed: jest.fn(), onSessionRejected: jest.fn() };
   const apiClient = createApiClient({ httpClient, ...callbacks });
   apiClient.openSession(await requestTokens(httpClient, server.data.accounts[0]));
-  server.faults.expireAccessTokens();
   return { apiClient, httpClient, ...callbacks };
+}
+
+async function createExpiredClient() {
+  const client = await createSignedInClient();
+  server.faults.expireAccessTokens();
+  return client;
 }
 
 function countRefreshRequests() {
@@ -89,4 +94,12 @@ describe('apiClient with an expired access token', () => {
 
     await expect(request).rejects.toThrow('received no response');
   });
+});
+
+test('a repeated deletion succeeds', async () => {
+  const { apiClient } = await createSignedInClient();
+  const url = `/addresses/${server.data.addresses[0].id}`;
+  await apiClient.delete(url);
+
+  await expect(apiClient.delete(url)).resolves.toBeUndefined();
 });

@@ -7,9 +7,10 @@ const STYLES = `
   .columns { display: flex; gap: 24pt; margin-bottom: 16pt; }
   .columns > div { flex: 1; min-width: 0; }
   .columns p { margin: 0 0 2pt; }
-  .totals { width: 45%; margin-left: auto; break-inside: avoid; }
+  .totals { width: 45%; margin-left: auto; break-inside: avoid; white-space: nowrap; }
   .total { font-size: 13pt; font-weight: 700; }
   .note { white-space: pre-wrap; }
+  .disclaimer { margin-top: 16pt; font-size: 0.9em; }
 `;
 
 function renderEvent({ status, at }) {
@@ -72,7 +73,7 @@ export function createOrderSummary({ order, account, formatCurrency }) {
       html`<h2>Note</h2>
         <p class="note">${order.note}</p>`
     }
-    <p class="muted">This is an order summary, not a tax invoice.</p>
+    <p class="disclaimer muted">This is an order summary, not a tax invoice.</p>
   `;
   const headerNote = joinDetails(account?.firmName, account?.customerCode);
   return createDocument({ title: order.number, headerNote, body, styles: STYLES });
