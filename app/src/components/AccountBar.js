@@ -27,10 +27,15 @@ export default function AccountBar() {
       <View style={styles.name}>
         {account ? (
           <>
-            <AppText variant="bodyStrong" numberOfLines={1}>
+            <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.25}>
               {account.firmName}
             </AppText>
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+            >
               {joinDetails(ROLE_LABELS[account.role], account.customerCode)}
             </AppText>
           </>

@@ -1,7 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, typography } from '../constants/theme';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, colors, typography } from '../constants/theme';
 
 /** All text. `variant` names a typography token and `color` a colour token. */
 export default function AppText({

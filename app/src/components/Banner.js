@@ -13,12 +13,12 @@ export default function Banner({ tone, icon, title, message, style, children }) 
     <View role="alert" style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} size={22} color={color} />
       <View style={styles.content}>
-        {title && (
+        {Boolean(title) && (
           <AppText variant="bodyStrong" color={color}>
             {title}
           </AppText>
         )}
-        {message && (
+        {Boolean(message) && (
           <AppText variant={title ? 'caption' : 'control'} color={color}>
             {message}
           </AppText>

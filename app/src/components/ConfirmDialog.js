@@ -22,7 +22,11 @@ export default function ConfirmDialog({
   return (
     <ModalLayer isBusy={isLoading} onClose={onCancel}>
       <View role="alertdialog" style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <AppText variant="title" role="heading">
             {title}
           </AppText>

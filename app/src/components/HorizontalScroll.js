@@ -2,9 +2,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 
 /** A row inside the screen margin that scrolls out to the screen's edges. */
-export default function HorizontalScroll({ gap = spacing.sm, style, ...scrollProps }) {
+export default function HorizontalScroll({ label, gap = spacing.sm, style, ...scrollProps }) {
   return (
     <ScrollView
+      // ScrollView does not convert aria-label for the native side.
+      accessibilityLabel={label}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
+import { MAX_FONT_SCALE, colors, fonts, radii, sizes, spacing } from '../constants/theme';
 import Icon from './Icon';
 
 /** The bordered input of TextField and SearchField. `accessory` is a button at its end. */
@@ -27,6 +27,7 @@ export default function InputBox({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { ScrollInsetContext } from '../context/ScrollInsetContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import ScrollContent from './ScrollContent';
 
 // FlashList otherwise holds its position when rows are added at the top, which hides them.
@@ -15,6 +17,7 @@ function getItemId(item) {
 /**
  * A virtualized list or grid with the screen's margins. `renderItem` receives the item; keep it
  * stable so that unchanged rows do not re-render. `empty` replaces the rows when there are none.
+ * The list returns to its top when `scrollResetKey`, such as a search text, changes.
  */
 export default function List({
   items,
@@ -25,8 +28,12 @@ export default function List({
   footer,
   empty,
   refetch,
+  scrollResetKey,
   ...listProps
 }) {
+  const listRef = useRef(null);
+  useScrollToFocusedInput(listRef);
+  const bottomInset = useContext(ScrollInsetContext);
   const refreshControl = useRefreshControl(refetch);
   const renderCell = useCallback(
     ({ item, index }) => (
@@ -34,6 +41,10 @@ export default function List({
     ),
     [renderItem, gap],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   if (items.length === 0) {
     return (
@@ -45,6 +56,7 @@ export default function List({
   }
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderCell}
       keyExtractor={getItemId}
@@ -59,7 +71,8 @@ export default function List({
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: spacing.lg - gap / 2,
-        paddingVertical: spacing.xs,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.lg - gap + bottomInset,
       }}
       {...listProps}
     />

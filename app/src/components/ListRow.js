@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /**
- * A row inside a Card: `leading`, a title over an optional subtitle, then `value` and `trailing`.
+ * A row inside a Card: `leading`, a title and `value` over an optional subtitle, then `trailing`.
  * With `onPress` the row is a button, and `trailing` defaults to a chevron.
  */
 export default function ListRow({
@@ -25,20 +25,22 @@ export default function ListRow({
     <Container style={[styles.row, style]} {...containerProps}>
       {leading}
       <View style={styles.text}>
-        <AppText variant={titleVariant} color={titleColor}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant={titleVariant} color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {Boolean(value) && (
+            <AppText variant="caption" color="textMuted">
+              {value}
+            </AppText>
+          )}
+        </View>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
         )}
       </View>
-      {Boolean(value) && (
-        <AppText variant="caption" color="textMuted">
-          {value}
-        </AppText>
-      )}
       {trailing ?? (isPressable && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </Container>
   );
@@ -54,4 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

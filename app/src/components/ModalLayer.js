@@ -1,11 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useContext, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { colors } from '../constants/theme';
+import { ModalCloseContext } from '../context/ModalCloseContext';
+import { ScrollInsetContext } from '../context/ScrollInsetContext';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 
-/** The layer under sheets and dialogs. A tap outside and Android's back button call `onClose`. */
+/**
+ * The layer under sheets and dialogs. A tap outside and Android's back button close the keyboard
+ * if it is open, and otherwise call `onClose`.
+ */
 export default function ModalLayer({ isBusy, onClose, children }) {
   // A notification can open another screen, which the modal would otherwise cover.
   const isFocused = useIsFocused();
+  const keyboardHeight = useKeyboardHeight();
+  const notifyModalClose = useContext(ModalCloseContext);
+  useEffect(() => () => notifyModalClose(), [notifyModalClose]);
 
   // Closing during a write would hide its failure.
   function handleClose() {
@@ -24,16 +34,16 @@ export default function ModalLayer({ isBusy, onClose, children }) {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={handleClose}
+        onPress={keyboardHeight > 0 ? Keyboard.dismiss : handleClose}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
+        collapsable={false}
         onAccessibilityEscape={handleClose}
-        style={styles.content}
+        style={[styles.content, { paddingBottom: keyboardHeight }]}
       >
-        {children}
-      </KeyboardAvoidingView>
+        <ScrollInsetContext value={0}>{children}</ScrollInsetContext>
+      </View>
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../constants/theme';
 import Button from './Button';
 import List from './List';
@@ -6,7 +6,11 @@ import QueryContent from './QueryContent';
 
 function renderPagingFooter(query) {
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator color={colors.primary} aria-label="Loading more" />;
+    return (
+      <View accessible aria-label="Loading more">
+        <ActivityIndicator color={colors.primary} />
+      </View>
+    );
   }
   if (query.isFetchNextPageError) {
     return (

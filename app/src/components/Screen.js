@@ -1,10 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useContext, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useCallback, useContext, useReducer, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
+import { ModalCloseContext } from '../context/ModalCloseContext';
+import { ScrollInsetContext } from '../context/ScrollInsetContext';
 import { ToastContext } from '../context/ToastContext';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import DoubleTapGuard from './DoubleTapGuard';
 import OfflineBanner from './OfflineBanner';
 
 /**
@@ -13,34 +17,40 @@ import OfflineBanner from './OfflineBanner';
  */
 export default function Screen({ header, footer, offlineMessage, children }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const isFocused = useIsFocused();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const { setToastOffset } = useContext(ToastContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [modalCloseCount, countModalClose] = useReducer((count) => count + 1, 0);
 
-  const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
-  const toastOffset = tabBarHeight + (footer ? footerHeight : bottomInset);
+  // Android draws edge to edge, so neither platform resizes the window for the keyboard.
+  const keyboardOverlap = Math.max(keyboardHeight - tabBarHeight, 0);
+  const coveredHeight = tabBarHeight + keyboardOverlap;
+  const bottomInset = coveredHeight > 0 ? 0 : insets.bottom;
+  const toastOffset = coveredHeight + (footer ? footerHeight : bottomInset);
   useFocusEffect(useCallback(() => setToastOffset(toastOffset), [setToastOffset, toastOffset]));
 
   return (
-    // Android draws edge to edge, so neither platform resizes the window for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, { paddingTop: insets.top }]}
-    >
-      {header}
-      {isFocused && <OfflineBanner message={offlineMessage} style={styles.banner} />}
-      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
-      {footer && (
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-        >
-          {footer}
+    <ModalCloseContext value={countModalClose}>
+      <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: keyboardOverlap }]}>
+        {header}
+        {isFocused && <OfflineBanner message={offlineMessage} style={styles.banner} />}
+        <View style={styles.body}>
+          <ScrollInsetContext value={footer ? 0 : bottomInset}>{children}</ScrollInsetContext>
         </View>
-      )}
-    </KeyboardAvoidingView>
+        {footer && (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+          >
+            {footer}
+            {/* The button that opened this screen or closed a sheet was at the same position. */}
+            {isFocused && <DoubleTapGuard key={modalCloseCount} />}
+          </View>
+        )}
+      </View>
+    </ModalCloseContext>
   );
 }
 

@@ -15,6 +15,7 @@ export default function SearchField({ placeholder, value, onChangeText, ...input
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={1.25}
       accessory={
         value !== '' && (
           <IconButton

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing } from '../constants/theme';
 import AppText from './AppText';
 import HorizontalScroll from './HorizontalScroll';
@@ -9,6 +9,7 @@ const SWATCH_SIZE = 66;
 
 /** A short scrolling row of named swatches. */
 export default function ShadeStrip({ shades, onShadePress }) {
+  const width = SWATCH_SIZE * Math.max(useWindowDimensions().fontScale, 1);
   return (
     <HorizontalScroll gap={spacing.md}>
       {shades.map((shade) => (
@@ -16,9 +17,9 @@ export default function ShadeStrip({ shades, onShadePress }) {
           key={shade.id}
           label={`${shade.name}, ${shade.code}`}
           onPress={() => onShadePress(shade)}
-          style={styles.shade}
+          style={[styles.shade, { width }]}
         >
-          <Swatch hex={shade.hex} size={SWATCH_SIZE} radius={radii.button} />
+          <Swatch hex={shade.hex} size={SWATCH_SIZE} radius={radii.button} style={{ width }} />
           <AppText variant="small" color="textMuted" numberOfLines={2}>
             {shade.name}
           </AppText>
@@ -29,5 +30,5 @@ export default function ShadeStrip({ shades, onShadePress }) {
 }
 
 const styles = StyleSheet.create({
-  shade: { width: SWATCH_SIZE, gap: spacing.xs },
+  shade: { gap: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import ModalLayer from './ModalLayer';
@@ -9,17 +10,18 @@ import ScrollContent from './ScrollContent';
 /** A bottom sheet, open while it is mounted. Its body scrolls and `footer` stays above the keyboard. */
 export default function Sheet({ title, footer, isBusy, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboardHeight() > 0 ? 0 : insets.bottom;
   return (
     <ModalLayer isBusy={isBusy} onClose={onClose}>
       <View style={[styles.spacer, { minHeight: insets.top + spacing.lg }]} />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.sheet, { paddingBottom: bottomInset }]}>
         <View style={styles.header}>
           <AppText variant="title" role="heading" style={styles.title}>
             {title}
           </AppText>
           <IconButton icon="close" label="Close" isDisabled={isBusy} onPress={onClose} />
         </View>
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent alwaysBounceVertical={false}>{children}</ScrollContent>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ModalLayer>

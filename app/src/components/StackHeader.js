@@ -10,11 +10,22 @@ export default function StackHeader({ title, caption, children }) {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-      <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="heading"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {Boolean(caption) && (
-        <AppText variant="caption" color="textMuted" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.25}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
       )}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../constants/theme';
+import { normalizeDigits } from '../utils/digits';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+const GROUPING_COMMA_PATTERN = /,(?=\d{3}|\d{2},)/g;
 const POSITIVE_INTEGER_PATTERN = /^\s*0*[1-9]\d*\s*$/;
 
 /**
@@ -32,7 +34,8 @@ export default function Stepper({
   // Other text stays in the field without changing the value. Dropping a typed "." instead would
   // turn "1.5" into 15.
   function handleChangeText(text) {
-    if (POSITIVE_INTEGER_PATTERN.test(text)) applyValue(Number(text));
+    const numberText = normalizeDigits(text).replace(GROUPING_COMMA_PATTERN, '');
+    if (POSITIVE_INTEGER_PATTERN.test(numberText)) applyValue(Number(numberText));
     else setTypedText(text);
   }
 
@@ -66,6 +69,8 @@ export default function Stepper({
         onBlur={handleBlur}
         readOnly={isDisabled}
         inputMode="numeric"
+        // On iOS this adds a Done button above the number pad.
+        enterKeyHint="done"
         selectTextOnFocus
         maxFontSizeMultiplier={1.25}
         style={styles.input}

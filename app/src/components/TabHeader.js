@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../constants/theme';
+import { useIsShortWithKeyboard } from '../hooks/useIsShortWithKeyboard';
 import AccountBar from './AccountBar';
 import AppText from './AppText';
 
 /** The header of a tab. `children` sit beside the title, or under it where they do not fit. */
 export default function TabHeader({ title, children }) {
+  // A search field and its results need the remaining height.
+  if (useIsShortWithKeyboard()) return null;
+
   return (
     <View>
       <AccountBar />

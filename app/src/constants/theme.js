@@ -59,6 +59,8 @@ export const fonts = {
   bold: 'Inter-Bold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   hero: { fontFamily: fonts.serif, fontSize: 40, lineHeight: 48 },
   display: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 36 },

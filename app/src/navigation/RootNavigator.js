@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors } from '../constants/theme';
 import { useAppFonts } from '../hooks/useAppFonts';
@@ -36,6 +37,9 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: colors.background, border: colors.border },
 };
 
+// A covered screen stays mounted, so its focused input would keep the keyboard open.
+const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
+
 /** Renders nothing, which keeps the splash screen up, until the fonts and the session have loaded. */
 export default function RootNavigator() {
   const areFontsReady = useAppFonts();
@@ -50,7 +54,10 @@ export default function RootNavigator() {
       linking={linking}
       onReady={SplashScreen.hide}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenListeners={SCREEN_LISTENERS}
+      >
         {sessionStatus === 'signedIn' ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

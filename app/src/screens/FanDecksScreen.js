@@ -7,7 +7,6 @@ import PartialCatalogueBanner from '../components/shades/PartialCatalogueBanner'
 import ShadeGrid from '../components/shades/ShadeGrid';
 import TabHeader from '../components/TabHeader';
 import Toolbar from '../components/Toolbar';
-import { useIsShortWithKeyboard } from '../hooks/useIsShortWithKeyboard';
 import { useOpenShade } from '../hooks/useOpenShade';
 import { useShadeCatalogue } from '../hooks/useShadeCatalogue';
 import { useShadeSearch } from '../hooks/useShadeSearch';
@@ -22,10 +21,9 @@ export default function FanDecksScreen() {
   const openShade = useOpenShade();
   const { isNarrow } = useWindowSize();
   const isSearching = searchText.trim() !== '';
-  const hasSpaceForHeader = !useIsShortWithKeyboard();
 
   return (
-    <Screen header={hasSpaceForHeader && <TabHeader title="Fan decks" />}>
+    <Screen header={<TabHeader title="Fan decks" />}>
       <Toolbar>
         <SearchField
           label={SEARCH_LABEL}

@@ -55,7 +55,7 @@ export default function MyOrdersScreen({ navigation }) {
         </Toolbar>
       )}
       <QueryList
-        key={`${status} ${search}`}
+        scrollResetKey={`${status} ${search}`}
         query={ordersQuery}
         subject={isFiltered ? 'matching orders' : 'your orders'}
         skeleton={<SkeletonCards count={6} lineCount={3} />}

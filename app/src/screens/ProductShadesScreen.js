@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
@@ -20,7 +19,6 @@ export default function ProductShadesScreen({ navigation, route }) {
 
   const openFormula = useCallback(
     (shade) => {
-      Keyboard.dismiss();
       dispatch(addRecentShade(shade.id));
       navigation.navigate('Formula', { shadeId: shade.id, productId });
     },

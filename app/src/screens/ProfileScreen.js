@@ -30,7 +30,8 @@ const PROFILE_FIELDS = [
     name: 'firmName',
     label: 'Firm',
     autoCapitalize: 'words',
-    autoComplete: 'organization',
+    // Android has no autofill hint for an organization.
+    textContentType: 'organizationName',
     rules: createTextRules({ requiredMessage: "Enter your firm's name." }),
   },
   { name: 'phone', label: 'Phone', inputMode: 'tel', autoComplete: 'tel', rules: PHONE_RULES },
@@ -42,7 +43,7 @@ function getProfileValues({ contactName = '', firmName = '', phone = '' } = {}) 
 
 export default function ProfileScreen() {
   const accountQuery = useAccount();
-  const update = useUpdateAccount();
+  const updateMutation = useUpdateAccount();
   const isOffline = useIsOffline();
   const showToast = useToast();
   // keepDirtyValues stops a refetch of the account from overwriting what is being typed.
@@ -53,7 +54,7 @@ export default function ProfileScreen() {
   const { isDirty } = form.formState;
 
   const submitForm = useFormSubmit(form.handleSubmit, async (values) => {
-    const account = await update.mutateAsync(values);
+    const account = await updateMutation.mutateAsync(values);
     form.reset(getProfileValues(account), { keepDirtyValues: false });
     showToast('Profile saved');
   });
@@ -65,11 +66,11 @@ export default function ProfileScreen() {
       footer={
         isDirty && (
           <>
-            <ErrorBanner error={update.error} />
+            <ErrorBanner error={updateMutation.error} />
             <Button
               title="Save changes"
               isDisabled={isOffline}
-              isLoading={update.isPending}
+              isLoading={updateMutation.isPending}
               onPress={submitForm}
             />
           </>

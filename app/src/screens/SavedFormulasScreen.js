@@ -88,8 +88,7 @@ export default function SavedFormulasScreen({ navigation }) {
       >
         {() => (
           <List
-            // A new search starts at the top of the list.
-            key={searchText}
+            scrollResetKey={searchText}
             items={matches}
             renderItem={renderItem}
             refetch={query.refetch}

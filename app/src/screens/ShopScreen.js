@@ -26,8 +26,7 @@ export default function ShopScreen() {
     if (!isSearching) return <CategoryGrid products={products} refetch={productsQuery.refetch} />;
     return (
       <ProductList
-        // A new search starts at the top of its results.
-        key={searchText}
+        scrollResetKey={searchText}
         products={searchProducts(products, searchText)}
         refetch={productsQuery.refetch}
         empty={

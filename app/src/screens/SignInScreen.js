@@ -62,6 +62,6 @@ export default function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.lg, paddingBottom: spacing.xxl },
+  content: { justifyContent: 'center', gap: spacing.lg },
   forgotPassword: { alignSelf: 'flex-end' },
 });

@@ -54,22 +54,22 @@ export default function AddressForm({ address, onSaved }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const showToast = useToast();
-  const saving = useSaveAddress();
-  const deletion = useDeleteAddress();
+  const saveMutation = useSaveAddress();
+  const deleteMutation = useDeleteAddress();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const form = useForm({ defaultValues: address });
   const { field: defaultField } = useController({ control: form.control, name: 'isDefault' });
   const submitForm = useFormSubmit(form.handleSubmit, (values) =>
-    saving.mutateAsync(values, { onSuccess: onSaved }),
+    saveMutation.mutateAsync(values, { onSuccess: onSaved }),
   );
 
   // Leave in an effect, after the guard below has rendered without changes.
-  const isFinished = saving.isSuccess || deletion.isSuccess;
+  const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;
   useEffect(() => {
     if (!isFinished) return;
-    showToast(deletion.isSuccess ? 'Address deleted' : 'Address saved');
+    showToast(deleteMutation.isSuccess ? 'Address deleted' : 'Address saved');
     navigation.goBack();
-  }, [isFinished, deletion.isSuccess, navigation, showToast]);
+  }, [isFinished, deleteMutation.isSuccess, navigation, showToast]);
 
   return (
     <Screen
@@ -89,11 +89,11 @@ export default function AddressForm({ address, onSaved }) {
       offlineMessage="Connect to save this address."
       footer={
         <>
-          <ErrorBanner error={saving.error} />
+          <ErrorBanner error={saveMutation.error} />
           <Button
             title="Save address"
             isDisabled={isOffline}
-            isLoading={saving.isPending}
+            isLoading={saveMutation.isPending}
             onPress={submitForm}
           />
         </>
@@ -118,7 +118,7 @@ export default function AddressForm({ address, onSaved }) {
       {isDeleteOpen && !isFinished && (
         <DeleteAddressDialog
           address={address}
-          deletion={deletion}
+          deleteMutation={deleteMutation}
           onClose={() => setIsDeleteOpen(false)}
         />
       )}

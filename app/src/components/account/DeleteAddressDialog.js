@@ -1,7 +1,7 @@
 import { useIsOffline } from '../../hooks/useIsOffline';
 import ConfirmDialog from '../ConfirmDialog';
 
-export default function DeleteAddressDialog({ address, deletion, onClose }) {
+export default function DeleteAddressDialog({ address, deleteMutation, onClose }) {
   const isOffline = useIsOffline();
   return (
     <ConfirmDialog
@@ -10,10 +10,10 @@ export default function DeleteAddressDialog({ address, deletion, onClose }) {
       confirmTitle="Delete"
       cancelTitle="Keep address"
       isDestructive
-      isLoading={deletion.isPending}
+      isLoading={deleteMutation.isPending}
       isConfirmDisabled={isOffline}
-      error={deletion.error}
-      onConfirm={() => deletion.mutate(address.id)}
+      error={deleteMutation.error}
+      onConfirm={() => deleteMutation.mutate(address.id)}
       onCancel={onClose}
     />
   );

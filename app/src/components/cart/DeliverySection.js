@@ -32,5 +32,5 @@ export default function DeliverySection({ isDisabled, onAddAddress }) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingVertical: spacing.md },
+  section: { paddingTop: spacing.md },
 });

@@ -8,8 +8,8 @@ const DROP_PATH = 'M10 2C10 2 2.5 9.6 2.5 14.6a7.5 7.5 0 0 0 15 0C17.5 9.6 10 2 
 
 /** Each of `amounts` is `{ title, text, variant, width }`. `isPending` shows skeletons for them. */
 export default function ColorantRow({ line, amounts, isPending }) {
-  const spokenAmounts = amounts.map(({ title, text }) => `${text} for ${title}`);
-  const label = [line.colorantCode, line.colorantName, ...spokenAmounts].join(', ');
+  const amountLabels = amounts.map(({ title, text }) => `${text} for ${title}`);
+  const label = [line.colorantCode, line.colorantName, ...amountLabels].join(', ');
 
   return (
     <View accessible aria-label={isPending ? 'Loading' : label} style={styles.row}>

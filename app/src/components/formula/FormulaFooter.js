@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { selectPreferences } from '../../store/preferencesSlice';
 import { calculateLineTotal } from '../../utils/cartLines';
 import AppText from '../AppText';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Skeleton from '../Skeleton';
 import Tag from '../Tag';
 
@@ -13,19 +14,20 @@ export default function FormulaFooter({ formulaState, packCount, isAdding, onSav
   const { formatCount, formatCurrency } = useFormatters();
   const { arePricesHidden } = useSelector(selectPreferences);
   const { status, liveFormula } = formulaState;
+  const amountVariant = useWindowSize().isNarrow ? 'heading' : 'amount';
 
   function renderTotal() {
     if (arePricesHidden) return <Tag title="Prices hidden" tone="neutral" icon="eye-off" />;
     if (status === 'loading') return <Skeleton width={104} height={24} />;
     if (!liveFormula)
       return (
-        <AppText variant="amount" color="textMuted">
+        <AppText variant={amountVariant} color="textMuted">
           –
         </AppText>
       );
     const total = calculateLineTotal({ unitPrice: liveFormula.unitPrice, quantity: packCount });
     return (
-      <AppText variant="amount" isNumeric>
+      <AppText variant={amountVariant} isNumeric>
         {formatCurrency(total)}
       </AppText>
     );
@@ -42,7 +44,7 @@ export default function FormulaFooter({ formulaState, packCount, isAdding, onSav
         </View>
         {renderTotal()}
       </View>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           title="Save"
           icon="bookmark-outline"
@@ -55,9 +57,8 @@ export default function FormulaFooter({ formulaState, packCount, isAdding, onSav
           isLoading={isAdding}
           isDisabled={!liveFormula}
           onPress={onAdd}
-          style={styles.mainAction}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }
@@ -70,6 +71,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   totalTitle: { flexGrow: 1, flexBasis: 96 },
-  actions: { flexDirection: 'row', gap: spacing.md },
-  mainAction: { flex: 1 },
 });

@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  inlineSegments: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink as well, Yoga would ignore flexBasis and never wrap the line.
+  inlineSegments: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -77,7 +77,7 @@ export default function PaintCalculatorSheet({ shadeId, product, packPrices, onC
       }
     >
       <OfflineBanner message="Connect to price the packs." />
-      {coverageSqMPerLitre && (
+      {Boolean(coverageSqMPerLitre) && (
         <SegmentedControl label="Unit" options={UNIT_OPTIONS} value={unit} onChange={changeUnit} />
       )}
       <View style={styles.fields}>
@@ -87,6 +87,7 @@ export default function PaintCalculatorSheet({ shadeId, product, packPrices, onC
           rules={{ validate: (text) => validateQuantity(text, options) }}
           label={isArea ? `Area in ${QUANTITY_UNITS[unit].title}` : 'Litres needed'}
           inputMode="decimal"
+          enterKeyHint="done"
           autoComplete="off"
           autoFocus
           style={styles.quantity}

@@ -11,10 +11,10 @@ import RecipeJobFields from './RecipeJobFields';
 export default function SaveFormulaSheet({ formulaIds, recipe, jobForm, onClose }) {
   const showToast = useToast();
   const isOffline = useIsOffline();
-  const saveFormula = useSaveFormula();
+  const saveMutation = useSaveFormula();
 
   const submitForm = useFormSubmit(jobForm.handleSubmit, async ({ jobLabel }) => {
-    await saveFormula.mutateAsync({ ...formulaIds, label: jobLabel.trim() || null });
+    await saveMutation.mutateAsync({ ...formulaIds, label: jobLabel.trim() || null });
     onClose();
     showToast('Added to Saved formulas');
   });
@@ -22,12 +22,12 @@ export default function SaveFormulaSheet({ formulaIds, recipe, jobForm, onClose 
   return (
     <Sheet
       title="Save formula"
-      isBusy={saveFormula.isPending}
+      isBusy={saveMutation.isPending}
       onClose={onClose}
       footer={
         <Button
           title="Save formula"
-          isLoading={saveFormula.isPending}
+          isLoading={saveMutation.isPending}
           isDisabled={isOffline}
           onPress={submitForm}
         />
@@ -35,7 +35,7 @@ export default function SaveFormulaSheet({ formulaIds, recipe, jobForm, onClose 
     >
       <OfflineBanner message="Connect to save this formula." />
       <RecipeJobFields recipe={recipe} control={jobForm.control} onSubmitEditing={submitForm} />
-      <ErrorBanner error={saveFormula.error} />
+      <ErrorBanner error={saveMutation.error} />
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createTinLabel } from '../../utils/documents/tinLabel';
 import AppText from '../AppText';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Sheet from '../Sheet';
 import RecipeJobFields from './RecipeJobFields';
 
@@ -28,9 +27,10 @@ export default function TinLabelSheet({ recipe, savedAt, jobForm, onClose }) {
   return (
     <Sheet
       title="Tin label"
+      isBusy={isPrinting || isSharing}
       onClose={onClose}
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             title="Share"
             icon="share-outline"
@@ -43,9 +43,8 @@ export default function TinLabelSheet({ recipe, savedAt, jobForm, onClose }) {
             icon="print-outline"
             isLoading={isPrinting}
             onPress={createSubmitHandler(printDocument)}
-            style={styles.mainAction}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <RecipeJobFields recipe={recipe} control={jobForm.control} />
@@ -55,8 +54,3 @@ export default function TinLabelSheet({ recipe, savedAt, jobForm, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.md },
-  mainAction: { flex: 1 },
-});

@@ -4,9 +4,10 @@ import { useCancelOrder } from '../../hooks/useOrders';
 import ConfirmDialog from '../ConfirmDialog';
 
 export default function CancelOrderDialog({ order, onClose }) {
-  const cancellation = useCancelOrder();
+  const cancelMutation = useCancelOrder();
   const isOffline = useIsOffline();
   const showToast = useToast();
+  const isCancellable = order.status === 'Submitted' || cancelMutation.isPending;
 
   function handleCancelled() {
     onClose();
@@ -15,15 +16,19 @@ export default function CancelOrderDialog({ order, onClose }) {
 
   return (
     <ConfirmDialog
-      title="Cancel this order?"
-      message={`Nothing in ${order.number} will be sent. You can order the same items again later.`}
+      title={isCancellable ? 'Cancel this order?' : 'This order has changed'}
+      message={
+        isCancellable
+          ? `Nothing in ${order.number} will be sent. You can order the same items again later.`
+          : `${order.number} has already been ${order.status.toLowerCase()}.`
+      }
       confirmTitle="Cancel order"
-      cancelTitle="Keep order"
+      cancelTitle={isCancellable ? 'Keep order' : 'Close'}
       isDestructive
-      isLoading={cancellation.isPending}
-      isConfirmDisabled={isOffline || order.status !== 'Submitted'}
-      error={cancellation.error}
-      onConfirm={() => cancellation.mutate(order.id, { onSuccess: handleCancelled })}
+      isLoading={cancelMutation.isPending}
+      isConfirmDisabled={isOffline || !isCancellable}
+      error={cancelMutation.error}
+      onConfirm={() => cancelMutation.mutate(order.id, { onSuccess: handleCancelled })}
       onCancel={onClose}
     />
   );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useReorder } from '../../hooks/useReorder';
 import { getErrorMessage } from '../../utils/errors';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import CancelOrderDialog from './CancelOrderDialog';
 import SkippedLinesSheet from './SkippedLinesSheet';
 
@@ -14,6 +14,7 @@ export default function OrderActions({ order }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const showToast = useToast();
+  const { formatCount } = useFormatters();
   const reorder = useReorder();
   const [isCancelOpen, setIsCancelOpen] = useState(false);
   const skippedLines = reorder.data?.skippedLines ?? [];
@@ -23,35 +24,45 @@ export default function OrderActions({ order }) {
     navigation.navigate('Cart');
   }
 
+  function showReorderToast(skippedCount) {
+    const lineCount = order.lines.length;
+    const addedCount = lineCount - skippedCount;
+    showToast(`${addedCount} of ${formatCount(lineCount, 'item')} added to your cart`, {
+      tone: skippedCount > 0 ? 'info' : 'success',
+      action: { title: 'View cart', onPress: openCart },
+    });
+  }
+
   async function handleReorder() {
     try {
       const result = await reorder.mutateAsync(order.id);
-      if (result.skippedLines.length === 0) openCart();
+      if (!navigation.isFocused()) showReorderToast(result.skippedLines.length);
+      else if (result.skippedLines.length === 0) openCart();
     } catch (error) {
       showToast(getErrorMessage(error), { tone: 'error' });
     }
   }
 
   return (
-    <View style={styles.actions}>
-      {order.status === 'Submitted' && (
+    <>
+      <ButtonRow>
+        {order.status === 'Submitted' && (
+          <Button
+            title="Cancel"
+            variant="dangerSoft"
+            isDisabled={isOffline}
+            onPress={() => setIsCancelOpen(true)}
+          />
+        )}
         <Button
-          title="Cancel"
-          variant="dangerSoft"
+          title="Order again"
+          icon="repeat"
+          variant="secondary"
           isDisabled={isOffline}
-          onPress={() => setIsCancelOpen(true)}
-          style={styles.button}
+          isLoading={reorder.isPending}
+          onPress={handleReorder}
         />
-      )}
-      <Button
-        title="Order again"
-        icon="repeat"
-        variant="secondary"
-        isDisabled={isOffline}
-        isLoading={reorder.isPending}
-        onPress={handleReorder}
-        style={styles.button}
-      />
+      </ButtonRow>
       {isCancelOpen && <CancelOrderDialog order={order} onClose={() => setIsCancelOpen(false)} />}
       {skippedLines.length > 0 && (
         <SkippedLinesSheet
@@ -61,11 +72,6 @@ export default function OrderActions({ order }) {
           onClose={reorder.reset}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1 },
-});

@@ -41,7 +41,7 @@ export default function OrderCard({ order, onPress }) {
             {formatCount(order.lineCount, 'item')}
           </AppText>
         </View>
-        <AppText variant="heading" isNumeric>
+        <AppText variant="heading" isNumeric style={styles.total}>
           {total}
         </AppText>
       </View>
@@ -59,4 +59,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   contents: { minHeight: SWATCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  total: { marginLeft: 'auto' },
 });

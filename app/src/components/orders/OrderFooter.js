@@ -25,7 +25,7 @@ export default function OrderFooter({ order }) {
           title={address.label}
           subtitle={formatAddress(address)}
         />
-        {order.note && (
+        {Boolean(order.note) && (
           <ListRow
             leading={<Icon name="create-outline" />}
             title="Your note"
@@ -38,6 +38,6 @@ export default function OrderFooter({ order }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md },
   totals: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

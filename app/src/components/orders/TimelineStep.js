@@ -33,7 +33,7 @@ export default function TimelineStep({ step: { status, at, note }, nextStep }) {
             </AppText>
           )}
         </View>
-        {note && (
+        {Boolean(note) && (
           <AppText variant="caption" color="textMuted" selectable>
             {note}
           </AppText>

@@ -40,7 +40,7 @@ export default function PointTransactionRow({ transaction }) {
           <AppText variant="bodyStrong" color={amount > 0 ? 'success' : 'text'} isNumeric>
             {amountText}
           </AppText>
-          <AppText variant="small" color="textMuted" isNumeric>
+          <AppText variant="small" color="textMuted" align="right" isNumeric>
             {balanceText}
           </AppText>
         </View>
@@ -50,5 +50,5 @@ export default function PointTransactionRow({ transaction }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end' },
+  figures: { maxWidth: '45%', alignItems: 'flex-end' },
 });

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefetchWithAccount } from '../../hooks/useRefetchWithAccount';
@@ -38,7 +36,6 @@ export default function PointsStatement() {
       refetch={refetch}
       subject="your statement"
       gap={0}
-      contentContainerStyle={styles.list}
       renderItem={renderTransaction}
       skeleton={<SkeletonCards count={6} thumbnailSize={34} />}
       header={
@@ -62,7 +59,3 @@ export default function PointsStatement() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: spacing.lg, paddingTop: spacing.xs },
-});

@@ -14,11 +14,14 @@ export default function RedeemDialog({ gift, quantity, onClose }) {
   const isOffline = useIsOffline();
   const showToast = useToast();
   const showRedemption = useShowRedemption();
-  const redemption = useRedeemGift();
+  const redeemMutation = useRedeemGift();
 
   async function handleConfirm() {
     try {
-      const { data, isAlreadyPlaced } = await redemption.mutateAsync({ giftId: gift.id, quantity });
+      const { data, isAlreadyPlaced } = await redeemMutation.mutateAsync({
+        giftId: gift.id,
+        quantity,
+      });
       showRedemption(data, { isAlreadyPlaced });
     } catch (error) {
       if (!isRejection(error)) return;
@@ -31,11 +34,11 @@ export default function RedeemDialog({ gift, quantity, onClose }) {
     <ConfirmDialog
       title={`Redeem ${formatCount(gift.pointsCost * quantity, 'point')}?`}
       message={`You're asking for ${formatGiftQuantity({ quantity, giftName: gift.name })}. The points leave your balance now, and come back if we can't send the gift.`}
-      confirmTitle={redemption.isError ? 'Try again' : 'Yes, redeem'}
+      confirmTitle={redeemMutation.isError ? 'Try again' : 'Yes, redeem'}
       cancelTitle="Not now"
-      isLoading={redemption.isPending}
+      isLoading={redeemMutation.isPending}
       isConfirmDisabled={isOffline}
-      error={isOffline ? null : redemption.error}
+      error={isOffline ? null : redeemMutation.error}
       onConfirm={handleConfirm}
       onCancel={onClose}
     >

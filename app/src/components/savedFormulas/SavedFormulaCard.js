@@ -25,7 +25,7 @@ export default function SavedFormulaCard({ savedFormula, isDeleteDisabled, onPre
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
-            {label && <AppText variant="caption">{formatRecipeShade(recipe)}</AppText>}
+            {Boolean(label) && <AppText variant="caption">{formatRecipeShade(recipe)}</AppText>}
           </View>
           <AppText variant="caption" color="textMuted" style={!label && styles.heading}>
             {formatRecipePack(recipe)}

@@ -32,7 +32,7 @@ export default function SavedRecipeContent({ savedFormula }) {
         />
       )}
       <Card hasDividers>
-        {label && (
+        {Boolean(label) && (
           <ListRow leading={<IconTile icon="person" />} title={label} subtitle="Customer or job" />
         )}
         <ListRow

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { useShadeColumnCount } from '../../hooks/useShadeColumnCount';
 import { parseHexSearch } from '../../utils/shadeSearch';
 import List from '../List';
@@ -21,7 +21,6 @@ export default function ShadeGrid({
   onShadePress,
   ...listProps
 }) {
-  const listRef = useRef(null);
   const columnCount = useShadeColumnCount();
   const isHexSearch = Boolean(shades?.[0]?.closeness);
   const renderShade = useCallback(
@@ -29,16 +28,11 @@ export default function ShadeGrid({
     [onShadePress],
   );
 
-  // The best match is first, and a list keeps its scroll offset when its items change.
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText, family]);
-
   return (
     <QueryContent query={query} subject="the shades" skeleton={<ShadeGridSkeleton />}>
       {() => (
         <List
-          ref={listRef}
+          scrollResetKey={`${family} ${searchText}`}
           items={shades}
           renderItem={renderShade}
           columnCount={columnCount}

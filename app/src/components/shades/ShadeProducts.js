@@ -12,7 +12,7 @@ function formatPackSizes(packSizes) {
   return packSizes
     .map(({ volumeMl }) => formatVolume(volumeMl))
     .join(', ')
-    .replace(/ L,/g, ',');
+    .replace(/\sL,/g, ',');
 }
 
 /** The products in which a shade has a formula. `shadeQuery` comes from `useShade`. */

@@ -18,7 +18,7 @@ export default function CartBar() {
   return (
     <View style={styles.bar}>
       <View accessible aria-label={`${caption}, ${formatCurrency(subtotal)}`}>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.25}>
           {caption}
         </AppText>
         <AppText variant={isNarrow ? 'heading' : 'amount'} isNumeric>

@@ -5,6 +5,6 @@ function renderProduct(product) {
   return <ProductCard product={product} />;
 }
 
-export default function ProductList({ products, refetch, empty }) {
-  return <List items={products} renderItem={renderProduct} refetch={refetch} empty={empty} />;
+export default function ProductList({ products, ...listProps }) {
+  return <List items={products} renderItem={renderProduct} {...listProps} />;
 }

@@ -8,7 +8,7 @@ export default function ColorNote({ children }) {
   return (
     <View style={styles.row}>
       <Icon name="information-circle-outline" size={16} color="textMuted" />
-      <AppText variant="caption" color="textMuted" style={styles.text}>
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.25} style={styles.text}>
         Screen colours are approximate
       </AppText>
       {children}
@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
 });

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSavedSchemes } from '../../hooks/useSavedSchemes';
 import { useShareScheme } from '../../hooks/useShareScheme';
 import { listPaintedZones } from '../../utils/schemes';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import SaveSchemeSheet from './SaveSchemeSheet';
 
 /** Share and Save for the scheme in the editor. `onSaved` receives the saved scheme's id. */
@@ -18,20 +17,21 @@ export default function SchemeActions({ scheme, onSaved }) {
   const isEmpty = listPaintedZones(scheme.shadesByZone).length === 0;
 
   return (
-    <View style={styles.row}>
-      <Button
-        title="Share"
-        icon="share-outline"
-        variant="secondary"
-        isDisabled={isEmpty}
-        onPress={() => shareScheme({ ...scheme, name: savedName })}
-      />
-      <Button
-        title="Save scheme"
-        isDisabled={isEmpty || isOffline}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.save}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          title="Share"
+          icon="share-outline"
+          variant="secondary"
+          isDisabled={isEmpty}
+          onPress={() => shareScheme({ ...scheme, name: savedName })}
+        />
+        <Button
+          title="Save scheme"
+          isDisabled={isEmpty || isOffline}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ButtonRow>
       {isSheetOpen && (
         <SaveSchemeSheet
           scheme={scheme}
@@ -41,11 +41,6 @@ export default function SchemeActions({ scheme, onSaved }) {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  save: { flex: 1 },
-});

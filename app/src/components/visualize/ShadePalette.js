@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { usePaletteShades } from '../../hooks/usePaletteShades';
 import { useWindowSize } from '../../hooks/useWindowSize';
@@ -19,7 +19,10 @@ const SKELETON_SWATCH_COUNT = 6;
 function ShadePalette({ title, onBrowse }) {
   const { isShort } = useWindowSize();
   const paletteQuery = usePaletteShades();
-  const swatchSize = isShort ? COMPACT_SWATCH_SIZE : REGULAR_SWATCH_SIZE;
+  const { fontScale } = useWindowDimensions();
+  const swatchSize = isShort
+    ? COMPACT_SWATCH_SIZE
+    : { ...REGULAR_SWATCH_SIZE, width: REGULAR_SWATCH_SIZE.width * fontScale };
   const label = title ?? (paletteQuery.hasRecentShades ? 'Recent and suggested' : 'Shades to try');
 
   const skeleton = (
@@ -42,7 +45,7 @@ function ShadePalette({ title, onBrowse }) {
       )}
       <InlineQueryContent query={paletteQuery} subject="the shades" skeleton={skeleton}>
         {(shades) => (
-          <HorizontalScroll role="radiogroup" aria-label={label}>
+          <HorizontalScroll role="radiogroup" label={label}>
             {isShort && (
               <IconButton
                 icon="search"

@@ -1,0 +1,16 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import Stepper from './Stepper';
+
+describe('Stepper', () => {
+  test.each([
+    ['४', 4],
+    ['1,000', 1000],
+  ])('reads "%s" as %i', (text, expectedValue) => {
+    const onChange = jest.fn();
+    render(<Stepper label="Packs" value={1} max={5000} onChange={onChange} />);
+
+    fireEvent.changeText(screen.getByLabelText('Packs'), text);
+
+    expect(onChange).toHaveBeenCalledWith(expectedValue);
+  });
+});

@@ -1,0 +1,11 @@
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+/** `height` is the value that the platform reports. */
+export function showKeyboard(height) {
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height } }));
+}
+
+export function hideKeyboard() {
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+}
