@@ -903,6 +903,9 @@ paths:
               properties:
                 giftId: { $ref: '#/components/schemas/Id' }
                 quantity: { type: integer, minimum: 1 }
+                expectedPoints:
+                  type: integer
+                  description: The total that the user confirmed. Any other total is refused.
       responses:
         '200':
           description: The redemption that this key already made.
@@ -925,6 +928,11 @@ paths:
                   success: { const: true }
                   data: { $ref: '#/components/schemas/Redemption' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '409':
+          description: '`points_cost_changed`'
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Error' }
         '422':
           description:
             '`not_enough_points`, `out_of_stock`, `quantity_limit`, or `idempotency_key_reused`
@@ -1059,6 +1067,7 @@ components:
               formula_not_available,
               cart_changed,
               prices_changed,
+              points_cost_changed,
               not_cancellable,
               payload_too_large,
               address_limit,

@@ -25,6 +25,7 @@ const validateRedemption = validateInput(
   IDEMPOTENCY_KEY_CHECK,
   checkUuid(body('giftId')),
   checkInteger(body('quantity')),
+  checkInteger(body('expectedPoints').optional()),
 );
 
 function createRewardsRouter({ pool }) {

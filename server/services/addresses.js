@@ -1,5 +1,5 @@
 const { runTransaction } = require('../config/database');
-const { assertBelowAddressLimit } = require('../utils/address-rules');
+const { assertBelowAddressLimit, findEqualAddress } = require('../utils/address-rules');
 const { createNotFoundError } = require('../utils/errors');
 const { lockAccount } = require('./account-lock');
 
@@ -33,10 +33,16 @@ async function applyDefaultChoice(client, accountId, address) {
   return { ...address, isDefault: address.id === defaultId };
 }
 
+/** An equal address is returned instead of added, so a retry after a lost response is safe. */
 function createAddress(pool, accountId, address) {
   return runTransaction(pool, async (client) => {
     await lockAccount(client, accountId);
-    assertBelowAddressLimit(await listAddresses(client, accountId));
+    const addresses = await listAddresses(client, accountId);
+    const equalAddress = findEqualAddress(addresses, address);
+    if (equalAddress)
+      return applyDefaultChoice(client, accountId, { id: equalAddress.id, ...address });
+
+    assertBelowAddressLimit(addresses);
     const { rows } = await client.query(
       `INSERT INTO addresses (account_id, label, lines, city, postcode)
        VALUES ($1, $2, $3, $4, $5) RETURNING id`,

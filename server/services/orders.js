@@ -9,12 +9,20 @@ const PREVIEW_HEX_COUNT = 3;
 const FILTER_CONDITIONS = {
   status: (placeholder) => `status = ${placeholder}`,
   idempotencyKey: (placeholder) => `idempotency_key = ${placeholder}`,
-  search: (placeholder) => `strpos(
-    concat_ws('|', normalize_search_text(number), (
-      SELECT string_agg(search_text, '|') FROM order_lines WHERE order_id = orders.id
-    )),
-    (SELECT normalize_search_text(${placeholder}))
-  ) > 0`,
+  // Matches part of the number, or a line that has every word in any order.
+  search: (placeholder) => `(
+    strpos(normalize_search_text(number), (SELECT normalize_search_text(ltrim(${placeholder}, '#')))) > 0
+    OR EXISTS (
+      SELECT FROM order_lines
+      WHERE order_id = orders.id AND 0 < ALL (
+        SELECT strpos(search_text, term) FROM unnest(ARRAY(
+          SELECT normalize_search_text(regexp_split_to_table(${placeholder}, '[[:space:],]+'))
+        )) AS term
+      )
+      -- OFFSET stops the planner from reading the lines of every account's orders at once.
+      OFFSET 0
+    )
+  )`,
 };
 
 function buildListOrdersSql(filterNames) {

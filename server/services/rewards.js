@@ -62,7 +62,7 @@ async function lockGift(client, giftId) {
   return rows[0];
 }
 
-function redeemGift(pool, accountId, { giftId, quantity, idempotencyKey }) {
+function redeemGift(pool, accountId, { giftId, quantity, expectedPoints, idempotencyKey }) {
   const requestHash = hashRequest(giftId, quantity);
   return runTransaction(pool, async (client) => {
     const { pointsBalance } = await lockAccount(client, accountId);
@@ -73,7 +73,7 @@ function redeemGift(pool, accountId, { giftId, quantity, idempotencyKey }) {
     if (replayed) return { redemption: replayed, isReplay: true };
 
     const gift = await lockGift(client, giftId);
-    const pointsSpent = priceRedemption({ gift, quantity, pointsBalance });
+    const pointsSpent = priceRedemption({ gift, quantity, expectedPoints, pointsBalance });
     const { rows } = await client.query(
       `INSERT INTO redemptions (account_id, gift_id, quantity, points_spent, idempotency_key, request_hash)
        VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${REDEMPTION_COLUMNS}`,

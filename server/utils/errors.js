@@ -8,6 +8,7 @@ const ERROR_DEFINITIONS = {
   formula_not_available: [404, 'Formula not available'],
   cart_changed: [409, 'Your cart has changed. Check it, then try again.'],
   prices_changed: [409, 'Prices updated'],
+  points_cost_changed: [409, 'The points for this gift have changed. Check the new total.'],
   not_cancellable: [409, 'This order can no longer be cancelled. Please call your sales office.'],
   payload_too_large: [413, "That's too much to send at once."],
   address_limit: [422, 'You can keep up to 50 addresses. Delete one to add another.'],

@@ -1,7 +1,7 @@
 const { ApiError } = require('./errors');
 
 /** Returns the points that the redemption costs, or throws the reason why it is refused. */
-function priceRedemption({ gift, quantity, pointsBalance }) {
+function priceRedemption({ gift, quantity, expectedPoints, pointsBalance }) {
   if (quantity < 1 || quantity > gift.maxPerRedemption) {
     const message = `You can redeem 1 to ${gift.maxPerRedemption} of this gift at a time.`;
     throw new ApiError('quantity_limit', { message });
@@ -11,6 +11,8 @@ function priceRedemption({ gift, quantity, pointsBalance }) {
     throw new ApiError('out_of_stock', { message: `Only ${gift.stock} left in stock.` });
   }
   const pointsSpent = gift.pointsCost * quantity;
+  if (expectedPoints !== undefined && expectedPoints !== pointsSpent)
+    throw new ApiError('points_cost_changed');
   if (pointsSpent > pointsBalance) throw new ApiError('not_enough_points');
   return pointsSpent;
 }

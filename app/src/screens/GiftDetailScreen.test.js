@@ -7,6 +7,7 @@ import {
   renderScreen,
   server,
   setOffline,
+  waitUntilIdle,
 } from '../../test/appHarness';
 import { confirmRedemption, renderGiftDetail } from '../../test/rewardActions';
 
@@ -123,6 +124,17 @@ describe('the confirmation', () => {
     await pressButton('Redeem');
 
     expect(await screen.findByText('Redeem 250 points?')).toBeOnTheScreen();
+  });
+
+  test('is refused when the cost changes while it is open', async () => {
+    await renderGiftDetail({ pointsCost: 200 });
+    await pressButton('Redeem');
+    await waitUntilIdle();
+    server.data.gifts[0].pointsCost = 450;
+
+    await pressButton('Yes, redeem');
+
+    expect(await screen.findByText(/The points for this gift have changed/)).toBeOnTheScreen();
   });
 
   test('is disabled when the connection drops', async () => {

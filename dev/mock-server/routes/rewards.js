@@ -26,13 +26,18 @@ rewardsRouter.get('/redemptions', (req, res) => {
 
 rewardsRouter.post('/redemptions', (req, res) => {
   const { data, account } = req;
-  const { giftId, quantity } = req.body;
+  const { giftId, quantity, expectedPoints } = req.body;
   const requestHash = hashRequest(giftId, quantity);
   const replayedRedemption = findReplayedRow(req, 'redemptions', requestHash);
   if (replayedRedemption) return sendData(res, replayedRedemption);
 
   const gift = getRowById(data.gifts, giftId, 'gift');
-  const pointsSpent = priceRedemption({ gift, quantity, pointsBalance: account.pointsBalance });
+  const pointsSpent = priceRedemption({
+    gift,
+    quantity,
+    expectedPoints,
+    pointsBalance: account.pointsBalance,
+  });
   const createdAt = new Date().toISOString();
   gift.stock -= quantity;
   account.pointsBalance -= pointsSpent;

@@ -88,9 +88,17 @@ describe('POST /addresses', () => {
     const client = await createSignedInClient(context);
     await runConcurrently(49, () => createAddress(context.pool, { accountId: client.account.id }));
 
-    const responses = await runConcurrently(3, () => client.post('/addresses', GODOWN));
+    const responses = await Promise.all(
+      ['A', 'B', 'C'].map((label) => client.post('/addresses', { ...GODOWN, label })),
+    );
 
     assertStatusCounts(responses, { 201: 1, 422: 2 });
+  });
+
+  test('adds one address when the request is repeated', async () => {
+    const { client } = await createClientWithAddresses(['Godown', 'Godown']);
+
+    assertColumn(await client.getData('/addresses'), 'label', ['Godown']);
   });
 
   test('names each missing field', async () => {

@@ -80,6 +80,8 @@ describe('GET /orders', () => {
 
   for (const [search, order] of [
     ['ord 20260312 0042', { number: 'ORD-20260312-0042' }],
+    ['#9043', { number: 'ORD-20260312-9043' }],
+    ['clay, silk', { lines: [{ productName: 'Silk Emulsion', shadeName: 'Fired Clay' }] }],
     ['EMULSION', { lines: [{}, { productName: 'Interior Emulsion' }] }],
     ['co 214', { lines: [{ shadeCode: 'CO-214' }] }],
     ['cafe creme', { lines: [{ shadeName: 'Café Crème' }] }],

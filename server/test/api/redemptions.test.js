@@ -52,6 +52,15 @@ test('GET /gifts lists gifts in stock first, cheapest first', async () => {
 });
 
 describe('POST /redemptions', () => {
+  test('refuses a total that the dealer did not confirm', async () => {
+    const { client, gift } = await prepareGift({ pointsCost: 450 });
+    const body = { giftId: gift.id, quantity: 1, expectedPoints: 200 };
+
+    const response = await client.post('/redemptions', body, { 'Idempotency-Key': 'key-1' });
+
+    assertApiError(response, 409, 'points_cost_changed');
+  });
+
   test('deducts the points and the stock', async () => {
     const { client, gift } = await prepareGift({ pointsBalance: 500, pointsCost: 200, stock: 5 });
 

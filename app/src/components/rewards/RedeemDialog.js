@@ -15,12 +15,14 @@ export default function RedeemDialog({ gift, quantity, onClose }) {
   const showToast = useToast();
   const showRedemption = useShowRedemption();
   const redeemMutation = useRedeemGift();
+  const expectedPoints = gift.pointsCost * quantity;
 
   async function handleConfirm() {
     try {
       const { data, isAlreadyPlaced } = await redeemMutation.mutateAsync({
         giftId: gift.id,
         quantity,
+        expectedPoints,
       });
       showRedemption(data, { isAlreadyPlaced });
     } catch (error) {
@@ -32,7 +34,7 @@ export default function RedeemDialog({ gift, quantity, onClose }) {
 
   return (
     <ConfirmDialog
-      title={`Redeem ${formatCount(gift.pointsCost * quantity, 'point')}?`}
+      title={`Redeem ${formatCount(expectedPoints, 'point')}?`}
       message={`You're asking for ${formatGiftQuantity({ quantity, giftName: gift.name })}. The points leave your balance now, and come back if we can't send the gift.`}
       confirmTitle={redeemMutation.isError ? 'Try again' : 'Yes, redeem'}
       cancelTitle="Not now"
