@@ -3,7 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import { fetchAccount, updateAccount } from '../services/api/account';
 import { getRetryInterval } from '../services/queryClient';
 
-export const ACCOUNT_KEY = ['account'];
+const ACCOUNT_KEY = ['account'];
 
 export function useAccount(options) {
   const { apiClient } = useServices();

@@ -1,8 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchFormula } from '../services/api/formulas';
 import { useIsOffline } from './useIsOffline';
+import { invalidateShade } from './useShade';
+
+const FORMULA_KEY = ['formula'];
+
+/** The formula on the screen in front, if there is one. */
+export function getShownFormula(queryClient) {
+  const [[, formula] = []] = queryClient.getQueriesData({ queryKey: FORMULA_KEY, type: 'active' });
+  return formula;
+}
+
+export function invalidateFormulas(queryClient) {
+  queryClient.invalidateQueries({ queryKey: FORMULA_KEY });
+}
 
 function getStatus(query, isOffline) {
   if (isOffline) return 'offline';
@@ -18,11 +32,11 @@ function getStatus(query, isOffline) {
  * - `previousFormula` belongs to the previous `ids`, and holds the layout while loading.
  */
 export function useFormula(ids) {
-  const { apiClient } = useServices();
+  const { apiClient, queryClient } = useServices();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const query = useQuery({
-    queryKey: ['formula', ids],
+    queryKey: [...FORMULA_KEY, ids],
     queryFn: () => fetchFormula(apiClient, ids),
     // A stale query is fetching from the render that enables it, so an old price never flashes.
     enabled: Boolean(ids.packSizeId) && isFocused && !isOffline,
@@ -31,6 +45,13 @@ export function useFormula(ids) {
     placeholderData: keepPreviousData,
   });
   const status = getStatus(query, isOffline);
+
+  // The shade's products reload afterwards. Until then the message stays on the withdrawn product.
+  const isWithdrawn = status === 'withdrawn';
+  useEffect(() => {
+    if (!isWithdrawn) return undefined;
+    return () => invalidateShade(queryClient, ids.shadeId);
+  }, [isWithdrawn, queryClient, ids.shadeId]);
 
   return {
     status,

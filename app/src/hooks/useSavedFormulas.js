@@ -5,6 +5,8 @@ import {
   fetchAllSavedFormulas,
   saveFormula,
 } from '../services/api/savedFormulas';
+import { hasRecipeChanged } from '../utils/recipes';
+import { getShownFormula, invalidateFormulas } from './useFormula';
 
 const SAVED_FORMULAS_KEY = ['savedFormulas'];
 // A refetch reads every page, so it does not run each time the app returns to the foreground.
@@ -50,9 +52,20 @@ function omitById(savedFormulas, savedFormulaId) {
 }
 
 export function useSaveFormula() {
-  const { apiClient } = useServices();
+  const { apiClient, queryClient } = useServices();
+
+  /** The server saves today's recipe, which may be newer than the one on screen. */
+  async function saveCurrentRecipe(input) {
+    const savedFormula = await saveFormula(apiClient, input);
+    const shownFormula = getShownFormula(queryClient);
+    if (shownFormula && hasRecipeChanged(savedFormula.recipe, shownFormula)) {
+      invalidateFormulas(queryClient);
+    }
+    return savedFormula;
+  }
+
   return useSavedFormulaMutation(
-    (input) => saveFormula(apiClient, input),
+    saveCurrentRecipe,
     // Saving the same recipe under the same label returns the existing row.
     (savedFormulas, savedFormula) => [savedFormula, ...omitById(savedFormulas, savedFormula.id)],
   );

@@ -3,8 +3,16 @@ import { useCallback } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { fetchShade } from '../services/api/catalogue';
 
+function getShadeKey(shadeId) {
+  return ['shade', shadeId];
+}
+
+export function invalidateShade(queryClient, shadeId) {
+  queryClient.invalidateQueries({ queryKey: getShadeKey(shadeId) });
+}
+
 function createShadeOptions(apiClient, shadeId) {
-  return { queryKey: ['shade', shadeId], queryFn: () => fetchShade(apiClient, shadeId) };
+  return { queryKey: getShadeKey(shadeId), queryFn: () => fetchShade(apiClient, shadeId) };
 }
 
 /** The shade with `fanDeckName` and the `products` that have a formula for it. */

@@ -92,6 +92,18 @@ describe('FormulaScreen prices', () => {
     expect(screen.queryByText(/₹/)).toBeNull();
   });
 
+  test('shows and announces a price that changed before Add to cart', async () => {
+    await renderLiveFormula();
+    setBasePrice('500.00');
+
+    await pressButton('Add to cart');
+
+    expect(
+      await screen.findByText('Prices updated. 1 pack added at the new price.'),
+    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Unit price, ₹539.00')).toBeOnTheScreen();
+  });
+
   describe('offline', () => {
     test('keeps the recipe and drops the price', async () => {
       await renderLiveFormula();

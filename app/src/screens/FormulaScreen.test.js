@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addCartLine } from '../../../dev/mock-server/fixtures';
 import {
   getCurrentRoute,
@@ -149,6 +149,17 @@ describe('FormulaScreen', () => {
 
       await screen.findByText('Formula not available');
       expect(screen.getByRole('button', { name: 'Add to cart' })).toBeDisabled();
+    });
+
+    test('stops offering a withdrawn product once another is chosen', async () => {
+      await renderLiveFormula();
+      server.data.formulas.pop();
+      await pressControl('radio', 'Exterior Emulsion');
+      await screen.findByText('Formula not available');
+
+      await pressControl('radio', 'Interior Emulsion');
+
+      await waitFor(() => expect(screen.queryByText('Exterior Emulsion')).not.toBeOnTheScreen());
     });
 
     test('loads the formula on a retry after a server error', async () => {

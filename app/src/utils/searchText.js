@@ -5,12 +5,16 @@ export function normalizeSearchText(text) {
   return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
 
-/** Keeps the items whose `getFields(item)` contain every term of `searchText`, in any order. */
-export function filterBySearchTerms(items, searchText, getFields) {
-  const terms = searchText
+export function splitSearchTerms(text) {
+  return text
     .split(/[\s,]+/)
     .map(normalizeSearchText)
     .filter(Boolean);
+}
+
+/** Keeps the items whose `getFields(item)` contain every term of `searchText`, in any order. */
+export function filterBySearchTerms(items, searchText, getFields) {
+  const terms = splitSearchTerms(searchText);
   if (terms.length === 0) return items;
   return items.filter((item) => {
     const searchKey = normalizeSearchText(getFields(item).join(','));

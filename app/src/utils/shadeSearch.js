@@ -1,5 +1,5 @@
 import { describeCloseness, findNearestShades } from './nearestShades';
-import { normalizeSearchText } from './searchText';
+import { normalizeSearchText, splitSearchTerms } from './searchText';
 import { createShadeIndex } from './shadeIndex';
 
 const NEAREST_SHADE_COUNT = 12;
@@ -17,32 +17,44 @@ export function parseHexSearch(text) {
   return HEX_PATTERN.test(searchKey) ? `#${searchKey.replace('#', '').toUpperCase()}` : null;
 }
 
-function findTextMatches(shades, searchKey) {
+// An index loop, because this runs for every shade on every keystroke, without a JIT.
+function hasEveryTerm(code, name, terms) {
+  for (let index = 0; index < terms.length; index += 1) {
+    if (!code.includes(terms[index]) && !name.includes(terms[index])) return false;
+  }
+  return true;
+}
+
+function findTextMatches(shades, terms) {
+  const searchKey = terms.join('');
   const exactCodeMatches = [];
   const exactNameMatches = [];
   const prefixMatches = [];
-  const otherMatches = [];
+  const infixMatches = [];
+  const termMatches = [];
   searchKeyIndex.getEntries(shades).forEach(({ code, name }, index) => {
-    if (!code.includes(searchKey) && !name.includes(searchKey)) return;
+    if (!hasEveryTerm(code, name, terms)) return;
     const shade = shades[index];
     if (code === searchKey) exactCodeMatches.push(shade);
     else if (name === searchKey) exactNameMatches.push(shade);
     else if (code.startsWith(searchKey) || name.startsWith(searchKey)) prefixMatches.push(shade);
-    else otherMatches.push(shade);
+    else if (code.includes(searchKey) || name.includes(searchKey)) infixMatches.push(shade);
+    else termMatches.push(shade);
   });
-  return exactCodeMatches.concat(exactNameMatches, prefixMatches, otherMatches);
+  const phraseMatches = exactCodeMatches.concat(exactNameMatches, prefixMatches, infixMatches);
+  return phraseMatches.length > 0 ? phraseMatches : termMatches;
 }
 
 /**
- * Returns the shades whose code or name contains `text`, best match first. If there are none and
- * `text` is a hex colour, returns the nearest shades, each with its `closeness`. So a code such as
- * "EC-1001" finds its shade, and "#EC1001" finds reds.
+ * Returns the shades whose code or name contains `text`, best match first, or else those that
+ * contain each of its terms. If there are none and `text` is a hex colour, returns the nearest shades,
+ * each with its `closeness`. So a code such as "EC-1001" finds its shade, and "#EC1001" finds reds.
  */
 export function searchShades(shades, text) {
-  const searchKey = normalizeSearchText(text);
-  if (searchKey === '') return shades;
+  const terms = splitSearchTerms(text);
+  if (terms.length === 0) return shades;
 
-  const textMatches = findTextMatches(shades, searchKey);
+  const textMatches = findTextMatches(shades, terms);
   const hex = parseHexSearch(text);
   if (textMatches.length > 0 || !hex) return textMatches;
 

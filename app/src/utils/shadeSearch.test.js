@@ -6,12 +6,20 @@ const TIDE_POOL = { code: 'CO-215', name: 'Tide Pool', hex: '#7FAAA0' };
 const SHADES = [CAFE_CREME, TIDE_POOL, SEA_MIST];
 
 describe('searchShades', () => {
-  test.each(['CO-214', 'co 214', 'co214', ' Co – 214 ', '214', 'SEA MIST', 'sea-mist', 'mist'])(
-    'finds Sea Mist by "%s"',
-    (text) => {
-      expect(searchShades(SHADES, text)).toEqual([SEA_MIST]);
-    },
-  );
+  test.each([
+    'CO-214',
+    'co 214',
+    'co214',
+    ' Co – 214 ',
+    '214',
+    'SEA MIST',
+    'sea-mist',
+    'mist',
+    'Sea Mist CO-214',
+    'CO-214, Sea Mist',
+  ])('finds Sea Mist by "%s"', (text) => {
+    expect(searchShades(SHADES, text)).toEqual([SEA_MIST]);
+  });
 
   test.each(['cafe creme', 'CAFÉ', 'créme'])('finds Café Crème by "%s"', (text) => {
     expect(searchShades(SHADES, text)).toEqual([CAFE_CREME]);

@@ -36,6 +36,14 @@ describe('SaveFormulaSheet', () => {
     expect(server.data.savedFormulas).toMatchObject([{ label: null }]);
   });
 
+  test('shows the saved recipe when the formula changed before the save', async () => {
+    server.data.formulas[0].lines[0].mlPerLitre = '20.0000';
+
+    await pressButton('Save formula');
+
+    expect(await screen.findByText('80.00 ml')).toBeOnTheScreen();
+  });
+
   test('sends one request for a double tap', async () => {
     const button = screen.getByRole('button', { name: 'Save formula' });
 
