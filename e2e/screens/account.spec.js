@@ -13,6 +13,7 @@ const {
 } = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
+const { REQUEST_STATES } = require('../support/request-states');
 
 test('Sign in', async ({ page }) => {
   await page.goto('/');
@@ -23,6 +24,15 @@ test('Sign in', async ({ page }) => {
   await captureScreen(page, 'sign-in-not-activated', getText(page, 'Account not activated'));
   await setOffline(page, true);
   await captureScreen(page, 'sign-in-offline', getText(page, "You're offline"));
+});
+
+test('Expired session', async ({ page, backend }) => {
+  await signIn(page);
+  await backend.pool.query('DELETE FROM sessions');
+  await page.evaluate(() =>
+    globalThis.pushService.emitTap({ type: 'order', orderId: crypto.randomUUID() }),
+  );
+  await captureScreen(page, 'sign-in-expired', getText(page, 'Your session has ended'));
 });
 
 test('Forgot password', async ({ page }) => {
@@ -63,6 +73,18 @@ test('Profile and addresses', async ({ page }) => {
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'address-deleted', page.getByRole('status'));
 });
+
+for (const { state, interceptRequests, getMarker } of REQUEST_STATES) {
+  test(`Profile: ${state}`, async ({ page }) => {
+    await interceptRequests(page, /^\/me$/);
+    await page.goto('/');
+    await submitSignIn(page, BUSY_DEALER);
+    await openTab(page, 'More');
+    await captureScreen(page, `more-${state}`, getButton(page, 'Sign out'));
+    await page.goto('/profile');
+    await captureScreen(page, `profile-${state}`, getMarker(page));
+  });
+}
 
 test('Profile of a new account', async ({ page }) => {
   await signIn(page, NEW_DEALER);

@@ -5,17 +5,14 @@ const {
   getLabelled,
   getText,
   holdRequests,
+  openDocument,
+  selectOption,
   setOffline,
   signIn,
 } = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
-const {
-  chooseOption,
-  openSeaMistFormula,
-  printTinLabel,
-  waitForLivePrice,
-} = require('../support/formula-actions');
+const { openSeaMistFormula, waitForLivePrice } = require('../support/formula-actions');
 
 const SEA_MIST_ID = getShadeId('CO-214');
 const FORMULA_PATH = `/shades/${SEA_MIST_ID}/formula`;
@@ -36,7 +33,7 @@ test('formula and its sheets', async ({ page }) => {
   await captureScreen(page, 'formula-calculator-invalid');
   await getLabelled(page, 'Area in sq ft').fill('1,650');
   await captureScreen(page, 'formula-calculator-mix');
-  await chooseOption(page, 'Litres');
+  await selectOption(page, 'Litres');
   await getLabelled(page, 'Litres needed').fill('7.5');
   await captureScreen(page, 'formula-calculator-litres');
   await getButton(page, 'Close').click();
@@ -44,7 +41,7 @@ test('formula and its sheets', async ({ page }) => {
   await getButton(page, 'Tin label').click();
   await getLabelled(page, 'Customer or job (optional)').fill('Mrs Kulkarni, bedroom');
   await captureScreen(page, 'formula-label-sheet');
-  const labelPage = await printTinLabel(page);
+  const labelPage = await openDocument(page, 'Print label');
   await captureScreen(labelPage, 'formula-label', labelPage.getByRole('heading'));
   await labelPage.close();
 
@@ -77,7 +74,7 @@ test('formula while loading, failing and offline', async ({ page }) => {
   await waitForLivePrice(page);
 
   await holdRequests(page, /^\/formula/);
-  await chooseOption(page, '4 L');
+  await selectOption(page, '4 L');
   await captureScreen(page, 'formula-switching-pack');
 });
 
@@ -91,7 +88,7 @@ test('formula with a trace amount, then withdrawn', async ({ page, backend }) =>
   await captureScreen(page, 'formula-zero-amount');
 
   await backend.pool.query('DELETE FROM formula_lines WHERE shade_id = $1', [SEA_MIST_ID]);
-  await chooseOption(page, '4 L');
+  await selectOption(page, '4 L');
   await captureScreen(page, 'formula-withdrawn', getText(page, 'Formula not available'));
 
   await page.reload();
@@ -108,7 +105,7 @@ test('formula with long names and large amounts', async ({ page, backend }) => {
      WHERE name = 'Interior Emulsion'`,
   );
   await page.goto(FORMULA_PATH);
-  await chooseOption(page, '20 L');
+  await selectOption(page, '20 L');
   await getLabelled(page, 'Packs').fill('999');
   await waitForLivePrice(page);
   await captureScreen(page, 'formula-long-names');

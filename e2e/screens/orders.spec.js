@@ -3,11 +3,12 @@ const {
   getButton,
   getLabelled,
   getText,
+  openDocument,
   openTab,
   setOffline,
   signIn,
 } = require('../support/actions');
-const { captureScreen } = require('../support/capture-screen');
+const { A4_VIEWPORT, captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
 const { openOrder } = require('../support/order-actions');
 const { REQUEST_STATES } = require('../support/request-states');
@@ -51,6 +52,14 @@ test('Order detail', async ({ page, backend }) => {
   await getButton(page, 'Close').click();
   await setOffline(page, true);
   await captureScreen(page, 'order-offline', getText(page, "You're offline"));
+});
+
+test('Order summary', async ({ page, backend }) => {
+  await signIn(page);
+  await openOrder({ page, backend }, 'Submitted');
+  const summaryPage = await openDocument(page, 'Share as PDF');
+  await summaryPage.setViewportSize(A4_VIEWPORT);
+  await captureScreen(summaryPage, 'order-summary', getText(summaryPage, 'Deliver to'));
 });
 
 test('Cancelling an order', async ({ page, backend }) => {

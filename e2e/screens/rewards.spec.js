@@ -1,8 +1,15 @@
-const { NEW_DEALER, getButton, getText, setOffline, signIn } = require('../support/actions');
+const {
+  NEW_DEALER,
+  getButton,
+  getText,
+  selectOption,
+  setOffline,
+  signIn,
+} = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
 const { REQUEST_STATES } = require('../support/request-states');
-const { openGift, openRewards, openRewardsSection } = require('../support/reward-actions');
+const { openGift, openRewards } = require('../support/reward-actions');
 
 async function captureSections(
   page,
@@ -10,11 +17,11 @@ async function captureSections(
   [giftsMarker, historyMarker = giftsMarker, statementMarker = giftsMarker],
 ) {
   await captureScreen(page, `rewards-gifts-${state}`, giftsMarker);
-  await openRewardsSection(page, 'History');
+  await selectOption(page, 'History');
   await captureScreen(page, `rewards-history-${state}`, historyMarker);
-  await openRewardsSection(page, 'Statement');
+  await selectOption(page, 'Statement');
   await captureScreen(page, `rewards-statement-${state}`, statementMarker);
-  await openRewardsSection(page, 'Gifts');
+  await selectOption(page, 'Gifts');
 }
 
 function getContentMarkers(page) {
@@ -49,7 +56,7 @@ test('Redeeming a gift', async ({ page }) => {
   await route.abort();
   await captureScreen(page, 'gift-failed', getButton(page, 'Try again'));
   await getButton(page, 'Try again').click();
-  await captureScreen(page, 'gift-redeemed', getText(page, 'Today'));
+  await captureScreen(page, 'gift-redeemed', getText(page, /^(Today|Yesterday)$/));
 });
 
 test('Gifts that cannot be redeemed, and empty Rewards', async ({ page, backend }) => {

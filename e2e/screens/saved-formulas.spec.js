@@ -1,17 +1,16 @@
 const { randomUUID } = require('node:crypto');
 const {
   NEW_DEALER,
-  failRequests,
   getButton,
   getLabelled,
   getText,
-  holdRequests,
   setOffline,
   signIn,
 } = require('../support/actions');
 const { captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
 const { openSavedFormulas, waitForLivePrice } = require('../support/formula-actions');
+const { REQUEST_STATES } = require('../support/request-states');
 
 test('saved formulas and their recipes', async ({ page, backend }) => {
   await backend.pool.query("UPDATE products SET active = false WHERE name = 'Silk Emulsion'");
@@ -59,22 +58,20 @@ test('saved formulas and their recipes', async ({ page, backend }) => {
   await captureScreen(page, 'saved-formulas-deleted', getText(page, 'Saved formula deleted'));
 });
 
-test('saved formulas while loading, failing and empty', async ({ page }) => {
-  await holdRequests(page, /^\/saved-formulas/);
+for (const { state, interceptRequests, getMarker } of REQUEST_STATES) {
+  test(`saved formulas: ${state}`, async ({ page }) => {
+    await interceptRequests(page, /^\/saved-formulas/);
+    await signIn(page);
+    await openSavedFormulas(page);
+    await captureScreen(page, `saved-formulas-${state}`, getMarker(page));
+    await page.goto(`/saved-formulas/${randomUUID()}`);
+    await captureScreen(page, `saved-recipe-${state}`, getMarker(page));
+  });
+}
+
+test('no saved formulas', async ({ page }) => {
   await signIn(page, NEW_DEALER);
   await openSavedFormulas(page);
-  await captureScreen(
-    page,
-    'saved-formulas-loading',
-    getLabelled(page, 'Loading your saved formulas'),
-  );
-
-  await failRequests(page, /^\/saved-formulas/);
-  await page.reload();
-  await captureScreen(page, 'saved-formulas-error', getButton(page, 'Try again'));
-
-  await page.unrouteAll();
-  await getButton(page, 'Try again').click();
   await captureScreen(page, 'saved-formulas-empty', getText(page, 'No saved formulas yet'));
 
   await page.goto(`/saved-formulas/${randomUUID()}`);

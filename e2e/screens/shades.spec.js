@@ -4,6 +4,7 @@ const {
   getLabelled,
   getText,
   holdRequests,
+  selectOption,
   setOffline,
   signIn,
 } = require('../support/actions');
@@ -77,7 +78,7 @@ test('Shade grid', async ({ page, backend }) => {
   await getButton(page, /^Signature Spectrum, /).click();
   await expect(page.getByRole('radio', { name: 'Pinks' })).toBeVisible();
   await captureScreen(page, 'shade-grid-content');
-  await page.getByRole('radio', { name: 'Pinks' }).click();
+  await selectOption(page, 'Pinks');
   await captureScreen(page, 'shade-grid-family');
   await getLabelled(page, 'Code, name or hex').fill('lagoon');
   await captureScreen(page, 'shade-grid-no-results', getText(page, 'No shades found'));

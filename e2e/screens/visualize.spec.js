@@ -4,23 +4,18 @@ const {
   getButton,
   getLabelled,
   getText,
+  openDocument,
   openTab,
+  selectOption,
   setOffline,
   signIn,
 } = require('../support/actions');
-const { captureScreen } = require('../support/capture-screen');
+const { A4_VIEWPORT, captureScreen } = require('../support/capture-screen');
 const { test } = require('../support/fixtures');
 const { REQUEST_STATES } = require('../support/request-states');
-const {
-  paintZones,
-  selectOption,
-  selectRoom,
-  shareScheme,
-  submitSchemeName,
-} = require('../support/visualize-actions');
+const { paintZones, selectRoom, submitSchemeName } = require('../support/visualize-actions');
 
 const ROOM_NAMES = ['Living room', 'Bedroom', 'Kitchen', 'Dining room', 'Study', 'House front'];
-const A4_VIEWPORT = { width: 794, height: 1123 };
 const PALE_SCHEME = { Ceiling: 'Chalk', Trim: 'Jasmine', Walls: 'Sea Mist' };
 const DARK_SCHEME = { Ceiling: 'Raw Silk', Trim: 'Turmeric', Walls: 'Indigo Vat' };
 const LONG_SHADE_NAME = 'Early Morning Sea Mist over the Konkan Coast before the Rain';
@@ -64,7 +59,7 @@ test('a new account paints, compares, shares and saves', async ({ page }) => {
   await captureScreen(page, 'visualize-picker', getText(page, 'Choose a room'));
   await getButton(page, 'Close').click();
 
-  const sheet = await shareScheme(page);
+  const sheet = await openDocument(page, 'Share');
   await sheet.setViewportSize(A4_VIEWPORT);
   await captureScreen(sheet, 'visualize-shared-sheet', getText(sheet, 'CO-214'));
   await sheet.close();

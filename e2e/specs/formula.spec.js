@@ -1,11 +1,14 @@
-const { NEW_DEALER, getButton, getLabelled, getText, signIn } = require('../support/actions');
-const { expect, test } = require('../support/fixtures');
 const {
-  chooseOption,
-  openSeaMistFormula,
-  printTinLabel,
-  waitForLivePrice,
-} = require('../support/formula-actions');
+  NEW_DEALER,
+  getButton,
+  getLabelled,
+  getText,
+  openDocument,
+  selectOption,
+  signIn,
+} = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+const { openSeaMistFormula, waitForLivePrice } = require('../support/formula-actions');
 
 async function readCartLines(pool) {
   const { rows } = await pool.query(
@@ -74,7 +77,7 @@ test('the paint calculator adds the cheapest mix for an area to the cart', async
   backend,
 }) => {
   await getButton(page, 'How much paint?').click();
-  await chooseOption(page, 'm²');
+  await selectOption(page, 'm²');
   await getLabelled(page, 'Area in m²').fill('144');
 
   await getButton(page, 'Add mix to cart').click();
@@ -100,7 +103,7 @@ test('the tin label has the job and the recipe, and no price', async ({ page }) 
   await getButton(page, 'Tin label').click();
   await getLabelled(page, 'Customer or job (optional)').fill('Rao & Sons <hall>');
 
-  const label = (await printTinLabel(page)).locator('body');
+  const label = (await openDocument(page, 'Print label')).locator('body');
 
   await expect(label).toContainText('Rao & Sons <hall>');
   await expect(label).toContainText('12.00 ml');

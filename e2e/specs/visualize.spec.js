@@ -1,11 +1,13 @@
-const { NEW_DEALER, getButton, openTab, signIn } = require('../support/actions');
-const { expect, test } = require('../support/fixtures');
 const {
-  paintZones,
+  NEW_DEALER,
+  getButton,
+  openDocument,
+  openTab,
   selectOption,
-  shareScheme,
-  submitSchemeName,
-} = require('../support/visualize-actions');
+  signIn,
+} = require('../support/actions');
+const { expect, test } = require('../support/fixtures');
+const { paintZones, submitSchemeName } = require('../support/visualize-actions');
 
 const SEA_MIST_HEX = '#A9C7BF';
 
@@ -39,7 +41,7 @@ test('a tap on the drawing selects the zone under it', async ({ page }) => {
 test('a shared sheet shows the painted room with its shade codes', async ({ page }) => {
   await paintZones(page, { Walls: 'Sea Mist', Trim: 'Jasmine' });
 
-  const sheet = await shareScheme(page);
+  const sheet = await openDocument(page, 'Share');
 
   await expect(sheet.locator(`path[fill="${SEA_MIST_HEX}"]`)).toBeVisible();
   await expect(sheet.locator('body')).toContainText('Walls Sea Mist CO-214 Trim Jasmine WN-002', {

@@ -33,6 +33,20 @@ function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
+/** Taps the chip, segment or swatch whose label, up to any comma, is `name`. */
+function selectOption(page, name) {
+  return page
+    .getByRole('radio', { name: new RegExp(`^${name.replaceAll(' ', '\\s')}(,|$)`) })
+    .click();
+}
+
+/** Taps a print or share button, and returns the browser tab in which the stand-in shows the document. */
+async function openDocument(page, buttonName) {
+  const popupPromise = page.waitForEvent('popup');
+  await getButton(page, buttonName).click();
+  return popupPromise;
+}
+
 /** Turns airplane mode on or off. NetInfo listens for an event that Chromium's emulation omits. */
 async function setOffline(page, isOffline) {
   await page.context().setOffline(isOffline);
@@ -64,6 +78,8 @@ module.exports = {
   submitSignIn,
   signIn,
   openTab,
+  selectOption,
+  openDocument,
   setOffline,
   holdRequests,
   failRequests,

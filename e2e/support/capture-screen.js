@@ -1,6 +1,8 @@
 const path = require('node:path');
 const { SCREENSHOT_DIRECTORY } = require('./paths');
 
+const A4_VIEWPORT = { width: 794, height: 1123 };
+
 /** Saves the viewport as screenshots/<width>/<name>.png, once `marker` is visible and images load. */
 async function captureScreen(page, name, marker) {
   await marker?.first().waitFor();
@@ -18,4 +20,4 @@ async function captureScreen(page, name, marker) {
   await page.screenshot({ path: filePath, animations: 'disabled' });
 }
 
-module.exports = { captureScreen };
+module.exports = { A4_VIEWPORT, captureScreen };

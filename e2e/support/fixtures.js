@@ -31,7 +31,10 @@ const test = baseTest.extend({
 
   baseURL: ({ backend }, provide) => provide(backend.url),
 
-  async page({ page }, provide) {
+  // Matches the message of an error that a test provokes.
+  expectedConsolePattern: [null, { option: true }],
+
+  async page({ page, expectedConsolePattern }, provide) {
     // A development build connects to Metro, which is not running.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
     const messages = [];
@@ -41,7 +44,9 @@ const test = baseTest.extend({
     });
     await provide(page);
     const isIgnored = (message) =>
-      IGNORED_CONSOLE_MESSAGES.some((pattern) => pattern.test(message));
+      [...IGNORED_CONSOLE_MESSAGES, expectedConsolePattern].some((pattern) =>
+        pattern?.test(message),
+      );
     expect(messages.filter((message) => !isIgnored(message))).toEqual([]);
   },
 });

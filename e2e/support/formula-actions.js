@@ -13,25 +13,12 @@ async function openSavedFormulas(page) {
   await getButton(page, /Saved formulas/).click();
 }
 
-function chooseOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
 function waitForLivePrice(page) {
   return expect(getText(page, /^Price checked at/)).toBeVisible();
-}
-
-/** Prints from the open Tin label sheet, and returns the tab in which the stand-in shows the label. */
-async function printTinLabel(page) {
-  const popupPromise = page.waitForEvent('popup');
-  await getButton(page, 'Print label').click();
-  return popupPromise;
 }
 
 module.exports = {
   openSeaMistFormula,
   openSavedFormulas,
-  chooseOption,
   waitForLivePrice,
-  printTinLabel,
 };

@@ -1,4 +1,4 @@
-const { getButton, openTab } = require('./actions');
+const { getButton, openTab, selectOption } = require('./actions');
 
 /** Opens the newest seeded order with `status`, and returns its `id` and `number`. */
 async function openOrder({ page, backend }, status) {
@@ -7,7 +7,7 @@ async function openOrder({ page, backend }, status) {
     [status],
   );
   await openTab(page, 'My Orders');
-  await page.getByRole('radio', { name: status }).click();
+  await selectOption(page, status);
   await getButton(page, new RegExp(rows[0].number)).click();
   return rows[0];
 }

@@ -1,8 +1,12 @@
 const { expect } = require('@playwright/test');
 
+function waitForPushToken(backend) {
+  return expect.poll(async () => (await backend.pool.query('TABLE push_tokens')).rowCount).toBe(1);
+}
+
 /** Publishes as the operator, once the signed-in phone can receive the push. */
 async function publishAnnouncement(backend, { title, body }) {
-  await expect.poll(async () => (await backend.pool.query('TABLE push_tokens')).rowCount).toBe(1);
+  await waitForPushToken(backend);
   await backend.pool.query(
     `INSERT INTO announcements (type, title, body, published_at) VALUES ('product', $1, $2, now())`,
     [title, body],
@@ -14,4 +18,4 @@ function setPushPermission(page, permission) {
   return page.evaluate((value) => (globalThis.pushService.permission = value), permission);
 }
 
-module.exports = { publishAnnouncement, setPushPermission };
+module.exports = { waitForPushToken, publishAnnouncement, setPushPermission };

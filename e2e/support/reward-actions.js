@@ -4,12 +4,8 @@ function openRewards(page) {
   return getButton(page, /open Rewards/).click();
 }
 
-function openRewardsSection(page, name) {
-  return page.getByRole('radio', { name }).click();
-}
-
 function openGift(page, name) {
   return getButton(page, new RegExp(`^${name}`)).click();
 }
 
-module.exports = { openRewards, openRewardsSection, openGift };
+module.exports = { openRewards, openGift };

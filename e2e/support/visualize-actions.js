@@ -1,9 +1,4 @@
-const { getButton, getLabelled } = require('./actions');
-
-/** Taps the view, zone, side, room, deck or shade whose label starts with `name`. */
-function selectOption(page, name) {
-  return page.getByRole('radio', { name: new RegExp(`^${name}(,|$)`) }).click();
-}
+const { getButton, getLabelled, selectOption } = require('./actions');
 
 /** `shadeNames` maps zone labels to shades in the palette: `{ Walls: 'Sea Mist' }`. */
 async function paintZones(page, shadeNames) {
@@ -23,11 +18,4 @@ async function submitSchemeName(page, name) {
   await getButton(page.getByRole('dialog'), /^(Save|Update) /).click();
 }
 
-/** Returns the browser tab that stands in for the share sheet. */
-async function shareScheme(page) {
-  const popupPromise = page.waitForEvent('popup');
-  await getButton(page, 'Share').click();
-  return popupPromise;
-}
-
-module.exports = { selectOption, paintZones, selectRoom, submitSchemeName, shareScheme };
+module.exports = { paintZones, selectRoom, submitSchemeName };
