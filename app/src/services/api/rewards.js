@@ -11,10 +11,10 @@ export function fetchRedemptions(apiClient, filter) {
 }
 
 /** @returns {Promise<Schemas['Redemption']>} */
-export function redeemGift(apiClient, idempotencyKey, { giftId, quantity }) {
+export function redeemGift(apiClient, idempotencyKey, { giftId, quantity, expectedPoints }) {
   return apiClient.post(
     '/redemptions',
-    { giftId, quantity },
+    { giftId, quantity, expectedPoints },
     { 'Idempotency-Key': idempotencyKey },
   );
 }
