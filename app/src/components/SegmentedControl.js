@@ -6,8 +6,18 @@ import Touchable from './Touchable';
 const TRACK_PADDING = 3;
 const SEGMENT_HIT_SLOP = { top: 7, bottom: 7 };
 
-/** Each option is `{ value, title }`. */
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * Each option is `{ value, title }`. Set `isContentSized` inside a row: Yoga otherwise gives a
+ * control with growing segments the row's full width.
+ */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isContentSized,
+  style,
+}) {
   return (
     <View role="radiogroup" aria-label={label} hitSlop={spacing.xs} style={[styles.track, style]}>
       {options.map((option) => {
@@ -20,7 +30,11 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             hitSlop={SEGMENT_HIT_SLOP}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isContentSized && styles.growing,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText variant="control" color={isSelected ? 'text' : 'textMuted'}>
               {option.title}
@@ -41,7 +55,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.compactControl - 2 * TRACK_PADDING,
     alignItems: 'center',
@@ -49,5 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.input - TRACK_PADDING,
   },
+  growing: { flexGrow: 1 },
   selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.borderStrong}` },
 });

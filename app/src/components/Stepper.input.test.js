@@ -13,4 +13,12 @@ describe('Stepper', () => {
 
     expect(onChange).toHaveBeenCalledWith(expectedValue);
   });
+
+  test('clears a typed number below the minimum', () => {
+    render(<Stepper label="Packs" value={1} min={1} max={5000} onChange={jest.fn()} />);
+
+    fireEvent.changeText(screen.getByLabelText('Packs'), '0');
+
+    expect(screen.getByLabelText('Packs')).toHaveDisplayValue('');
+  });
 });

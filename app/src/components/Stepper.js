@@ -32,11 +32,11 @@ export default function Stepper({
   }
 
   // Other text stays in the field without changing the value. Dropping a typed "." instead would
-  // turn "1.5" into 15.
+  // turn "1.5" into 15. A number below `min` is cleared, so that it is not mistaken for the value.
   function handleChangeText(text) {
     const numberText = normalizeDigits(text).replace(GROUPING_COMMA_PATTERN, '');
     if (POSITIVE_INTEGER_PATTERN.test(numberText)) applyValue(Number(numberText));
-    else setTypedText(text);
+    else setTypedText(Number(numberText) < min ? '' : text);
   }
 
   function handleBlur() {

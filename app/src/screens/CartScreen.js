@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import Button from '../components/Button';
 import CartLineList from '../components/cart/CartLineList';
 import CartNotice from '../components/cart/CartNotice';
@@ -10,10 +11,12 @@ import { useCartLineCount } from '../hooks/useCart';
 import { useCheckout } from '../hooks/useCheckout';
 import { useFormatters } from '../hooks/useFormatters';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 
 export default function CartScreen({ navigation }) {
   const { formatCount } = useFormatters();
   const isOffline = useIsOffline();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const checkout = useCheckout();
   const lineCount = useCartLineCount();
   const hasLines = lineCount > 0;
@@ -22,19 +25,27 @@ export default function CartScreen({ navigation }) {
     navigation.navigate('AddressForm', { isForCheckout: true });
   }
 
+  function renderAction() {
+    // A quantity that is still being typed must not be ordered.
+    if (isKeyboardOpen)
+      return <Button title="Done" variant="secondary" onPress={Keyboard.dismiss} />;
+    if (checkout.needsAddress && !isOffline) {
+      return <Button title="Add a delivery address" onPress={openAddressForm} />;
+    }
+    return (
+      <Button
+        title="Place order"
+        isLoading={checkout.isSubmitting}
+        isDisabled={!checkout.canSubmit}
+        onPress={checkout.submitOrder}
+      />
+    );
+  }
+
   const footer = (
     <>
       <CartTotals />
-      {checkout.needsAddress && !isOffline ? (
-        <Button title="Add a delivery address" onPress={openAddressForm} />
-      ) : (
-        <Button
-          title="Place order"
-          isLoading={checkout.isSubmitting}
-          isDisabled={!checkout.canSubmit}
-          onPress={checkout.submitOrder}
-        />
-      )}
+      {renderAction()}
     </>
   );
 

@@ -23,6 +23,8 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   if (resetRequest.isSuccess) {
     return (
       <Screen
+        // Remounting restarts the DoubleTapGuard of the footer.
+        key="sent"
         header={header}
         footer={
           <>

@@ -51,10 +51,13 @@ export default function ProfileScreen() {
     values: getProfileValues(accountQuery.data),
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
 
   const submitForm = useFormSubmit(form.handleSubmit, async (values) => {
-    const account = await updateMutation.mutateAsync(values);
+    if (!isDirty) return;
+    // An unedited field is omitted, because it may have changed on the server.
+    const editedEntries = Object.entries(values).filter(([name]) => dirtyFields[name]);
+    const account = await updateMutation.mutateAsync(Object.fromEntries(editedEntries));
     form.reset(getProfileValues(account), { keepDirtyValues: false });
     showToast('Profile saved');
   });

@@ -1,4 +1,5 @@
 import { Big } from 'big.js';
+import { normalizeDigits } from './digits';
 
 const ML_PER_LITRE = 1000;
 const MAX_REQUIRED_ML = 10000 * ML_PER_LITRE;
@@ -16,7 +17,7 @@ const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 
 /** Returns the positive number in `text` as a decimal string, or null. */
 function parseQuantity(text, unit) {
-  const numberText = text
+  const numberText = normalizeDigits(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s/g, '')

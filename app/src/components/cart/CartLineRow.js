@@ -9,6 +9,7 @@ import { calculateLineTotal, formatLineLabel } from '../../utils/cartLines';
 import { formatItemDetails, formatItemTitle, joinDetails } from '../../utils/format';
 import AppText from '../AppText';
 import CardSegment from '../CardSegment';
+import DoubleTapGuard from '../DoubleTapGuard';
 import IconButton from '../IconButton';
 import ItemThumbnail from '../ItemThumbnail';
 import Tag from '../Tag';
@@ -54,14 +55,18 @@ function CartLineRow({ line, index, isLast, previousUnitPrice, isDisabled }) {
           )}
           <UnitPrice price={line.unitPrice} previousPrice={previousUnitPrice} />
         </View>
-        <IconButton
-          icon="trash-outline"
-          label={`Remove ${formatLineLabel(line)}`}
-          size={20}
-          color={line.isAvailable ? 'textMuted' : 'danger'}
-          isDisabled={isDisabled}
-          onPress={removeLine}
-        />
+        <View style={styles.remove}>
+          <IconButton
+            icon="trash-outline"
+            label={`Remove ${formatLineLabel(line)}`}
+            size={20}
+            color={line.isAvailable ? 'textMuted' : 'danger'}
+            isDisabled={isDisabled}
+            onPress={removeLine}
+          />
+          {/* A removal moves the next row to the position that was tapped. */}
+          <DoubleTapGuard key={index} />
+        </View>
       </View>
       <View style={[styles.amounts, !isNarrow && styles.indented]}>
         {line.isAvailable ? (
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
   item: { flexDirection: 'row' },
   // The text may run into the blank margin of the remove button.
   text: { flex: 1, justifyContent: 'center', marginLeft: spacing.md, marginRight: -spacing.md },
+  remove: { alignSelf: 'flex-start' },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

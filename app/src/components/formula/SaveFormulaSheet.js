@@ -2,6 +2,7 @@ import { useToast } from '../../context/ToastContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSaveFormula } from '../../hooks/useSavedFormulas';
+import { hasRecipeChanged } from '../../utils/recipes';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import OfflineBanner from '../OfflineBanner';
@@ -14,9 +15,16 @@ export default function SaveFormulaSheet({ formulaIds, recipe, jobForm, onClose 
   const saveMutation = useSaveFormula();
 
   const submitForm = useFormSubmit(jobForm.handleSubmit, async ({ jobLabel }) => {
-    await saveMutation.mutateAsync({ ...formulaIds, label: jobLabel.trim() || null });
+    const savedFormula = await saveMutation.mutateAsync({
+      ...formulaIds,
+      label: jobLabel.trim() || null,
+    });
     onClose();
-    showToast('Added to Saved formulas');
+    if (hasRecipeChanged(savedFormula.recipe, recipe)) {
+      showToast('This formula has just changed. The new one is saved.', { tone: 'info' });
+    } else {
+      showToast('Added to Saved formulas');
+    }
   });
 
   return (

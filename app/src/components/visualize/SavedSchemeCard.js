@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
-    gap: spacing.lg,
+    columnGap: spacing.lg,
+    rowGap: spacing.xl,
     padding: spacing.md,
   },
 });

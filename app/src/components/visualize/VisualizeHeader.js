@@ -21,6 +21,7 @@ export default function VisualizeHeader({ mode, onModeChange }) {
       options={MODE_OPTIONS}
       value={mode}
       onChange={onModeChange}
+      isContentSized={hasTitle}
       style={!hasTitle && styles.fullWidth}
     />
   );
