@@ -9,12 +9,19 @@ const MALFORMED_MESSAGE = "That request wasn't understood. Please try again.";
 /** Runs express-validator chains and puts the validated fields, and no others, on `req.input`. */
 function validateInput(...chains) {
   return async (req, res, next) => {
-    for (const chain of chains.flat()) await chain.run(req);
-    const errors = validationResult(req).array({ onlyFirstError: true });
+    // Express parses the query string again on every read of req.query.
+    const locations = {
+      body: req.body,
+      headers: req.headers,
+      params: req.params,
+      query: req.query,
+    };
+    for (const chain of chains.flat()) await chain.run(locations);
+    const errors = validationResult(locations).array({ onlyFirstError: true });
     if (errors.length > 0) {
       throw createValidationError(errors.map(({ path, msg }) => ({ field: path, message: msg })));
     }
-    req.input = matchedData(req, { includeOptionals: true });
+    req.input = matchedData(locations, { includeOptionals: true });
     next();
   };
 }
