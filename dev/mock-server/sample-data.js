@@ -1,7 +1,11 @@
+const { findItem } = require('../seed/accounts/find-item');
+const { SAMPLE_ORDERS } = require('../seed/accounts/sample-orders');
+const { getPastTime } = require('../seed/calendar');
 const { createCatalogue } = require('../seed/catalogue');
 const { createId } = require('../seed/rows');
 const { TEST_LOGINS } = require('../seed/test-logins');
-const { createAccount, createMockData } = require('./fixtures');
+const { findPricedItem } = require('./carts');
+const { createAccount, createMockData, createOrder } = require('./fixtures');
 
 const UNREAD_ANNOUNCEMENT_COUNT = 2;
 
@@ -58,12 +62,27 @@ function buildFormulas(catalogue) {
   return [...formulasByKey.values()];
 }
 
-/** The default data with the seed's catalogue, gifts, announcements and test logins. */
+function buildOrders(catalogue, data) {
+  return SAMPLE_ORDERS.map(({ daysAgo, status, lines }) => {
+    const createdAt = getPastTime(new Date(), daysAgo, '10:05').toISOString();
+    return createOrder({
+      number: `ORD-${createdAt.slice(0, 10).replaceAll('-', '')}-0001`,
+      status,
+      createdAt,
+      lines: lines.map(([quantity, rangeName, litres, shadeCode]) => ({
+        ...findPricedItem(data, findItem(catalogue, { rangeName, litres, shadeCode })),
+        quantity,
+      })),
+    });
+  });
+}
+
+/** The default data with the seed's catalogue, orders, gifts, announcements and test logins. */
 function createSampleData() {
   const catalogue = createCatalogue(new Date());
   const data = createMockData();
   const { email } = TEST_LOGINS[2];
-  return {
+  const sampleData = {
     ...data,
     accounts: [
       ...data.accounts,
@@ -83,6 +102,7 @@ function createSampleData() {
         isRead: index >= UNREAD_ANNOUNCEMENT_COUNT,
       })),
   };
+  return { ...sampleData, orders: buildOrders(catalogue, sampleData) };
 }
 
 module.exports = { createSampleData };

@@ -17,6 +17,14 @@ for (const path of ['/fan-decks', '/products', '/gifts', '/announcements']) {
   });
 }
 
+test('the busy dealer has orders in all five statuses', async (t) => {
+  const { client } = await startSignedInMock(t, sampleData);
+
+  const { items } = (await client.get('/orders')).body.data;
+
+  assert.equal(new Set(items.map(({ status }) => status)).size, 5);
+});
+
 test('1 L of Sea Mist in Interior Emulsion costs 439.00', async (t) => {
   const { client } = await startSignedInMock(t, sampleData);
   const shadeId = sampleData.shades.find(({ name }) => name === 'Sea Mist').id;

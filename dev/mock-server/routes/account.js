@@ -1,7 +1,10 @@
 const { Router } = require('express');
 
 const { sendData } = require('../../../server/routes/respond');
-const { assertBelowAddressLimit } = require('../../../server/utils/address-rules');
+const {
+  assertBelowAddressLimit,
+  findEqualAddress,
+} = require('../../../server/utils/address-rules');
 const {
   deleteRows,
   getRowById,
@@ -63,6 +66,9 @@ accountRouter.get('/addresses', (req, res) => {
 });
 
 accountRouter.post('/addresses', (req, res) => {
+  const equalAddress = findEqualAddress(listAddresses(req), req.body);
+  if (equalAddress) return sendData(res, applyAddressInput(req, equalAddress), 201);
+
   assertBelowAddressLimit(listAddresses(req));
   const address = insertAccountRow(req, 'addresses', { isDefault: false });
   sendData(res, applyAddressInput(req, address), 201);
