@@ -30,6 +30,25 @@ describe('Stepper', () => {
     expect(onChange).toHaveBeenCalledWith(24);
   });
 
+  test.each([
+    ['४', 4],
+    ['1,000', 1000],
+  ])('reads "%s" as %i', (text, expectedValue) => {
+    const { input, onChange } = renderStepper({ max: 5000 });
+
+    fireEvent.changeText(input, text);
+
+    expect(onChange).toHaveBeenCalledWith(expectedValue);
+  });
+
+  test('clears a typed number below the minimum', () => {
+    const { input } = renderStepper({ min: 1 });
+
+    fireEvent.changeText(input, '0');
+
+    expect(input).toHaveDisplayValue('');
+  });
+
   test('limits a typed number to the maximum', () => {
     const { input } = renderStepper({ max: 999 });
 

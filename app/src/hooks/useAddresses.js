@@ -8,7 +8,6 @@ import {
 } from '../services/api/addresses';
 
 const ADDRESSES_KEY = ['addresses'];
-const TEXT_FIELD_NAMES = ['label', 'lines', 'city', 'postcode'];
 
 /** The default address comes first. */
 export function useAddresses() {
@@ -23,22 +22,12 @@ function useAddressMutation(mutationFn) {
   return useMutation({ mutationFn, onSettled });
 }
 
-function findEqualAddress(savedAddresses, address) {
-  return savedAddresses?.find((saved) =>
-    TEXT_FIELD_NAMES.every((name) => saved[name] === address[name].trim().normalize()),
-  );
-}
-
 /** Updates the address with `id`, or creates one without it. */
 export function useSaveAddress() {
-  const { apiClient, queryClient } = useServices();
-  return useAddressMutation(({ id, ...address }) => {
-    // An earlier attempt whose response was lost may have created it.
-    const addressId = id ?? findEqualAddress(queryClient.getQueryData(ADDRESSES_KEY), address)?.id;
-    return addressId
-      ? updateAddress(apiClient, addressId, address)
-      : createAddress(apiClient, address);
-  });
+  const { apiClient } = useServices();
+  return useAddressMutation(({ id, ...address }) =>
+    id ? updateAddress(apiClient, id, address) : createAddress(apiClient, address),
+  );
 }
 
 export function useDeleteAddress() {

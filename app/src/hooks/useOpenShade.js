@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
 
 /** Returns a stable `openShade(shade)`, which pushes its Shade detail, also from another shade's. */
 export function useOpenShade() {
@@ -9,7 +8,6 @@ export function useOpenShade() {
     (shade) => {
       // The second tap of a double tap arrives after the screen has lost focus.
       if (!navigation.isFocused()) return;
-      Keyboard.dismiss();
       navigation.push('ShadeDetail', { shadeId: shade.id });
     },
     [navigation],

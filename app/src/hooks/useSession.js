@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { requestAccountDeletion } from '../services/api/account';
 import { requestPasswordReset } from '../services/api/auth';
+import { endSession } from '../store/sessionSlice';
+import { isRejection } from '../utils/errors';
 
 export function useSignIn() {
   const { session } = useServices();
@@ -19,9 +22,17 @@ export function useRequestPasswordReset() {
 }
 
 export function useRequestDeletion() {
-  const { apiClient, session } = useServices();
+  const { apiClient, session, store } = useServices();
+  const hasUnknownOutcome = useRef(false);
   return useMutation({
     mutationFn: () => requestAccountDeletion(apiClient),
     onSuccess: () => session.signOut('deletionRequested'),
+    onError(error) {
+      // An accepted request revokes the session, so its retry is unauthorized.
+      if (error.code === 'unauthorized' && hasUnknownOutcome.current) {
+        store.dispatch(endSession('deletionRequested'));
+      }
+      hasUnknownOutcome.current ||= !isRejection(error);
+    },
   });
 }

@@ -5,6 +5,7 @@ import {
   renderScreen,
   server,
   setOffline,
+  waitUntilIdle,
 } from '../../test/appHarness';
 
 describe('DeleteAccountScreen', () => {
@@ -22,6 +23,18 @@ describe('DeleteAccountScreen', () => {
 
     await screen.findByText('Deletion requested');
     expect(getCurrentRoute().name).toBe('SignIn');
+  });
+
+  test('confirms the request on a retry after a lost response', async () => {
+    await waitUntilIdle();
+    server.faults.dropNextResponse('POST /me/deletion-request');
+    await pressButton('Request deletion');
+    await pressButton('Delete my account');
+    await screen.findByText(/couldn't reach/);
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
   });
 
   test('stays signed in when the request fails', async () => {

@@ -22,6 +22,7 @@ describe('calculateRequiredMl', () => {
     '1200 sq ft',
     '1200 Sq. Ft.',
     '1200ft²',
+    '१२००',
   ])('reads "%s" as 1,200 square feet', (text) => {
     expect(calculateRequiredMl(text, SQUARE_FEET)).toBe(18600);
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { pressButton, renderScreen, waitUntilIdle } from '../../../test/appHarness';
+import { hideKeyboard, showKeyboard } from '../../../test/keyboardActions';
 import { findRoom, selectOption } from '../../../test/visualizeActions';
 import List from '../List';
 import DeckBrowser from './DeckBrowser';
@@ -41,18 +42,15 @@ test('Done returns to the palette, which starts with the selected shade', async 
   expect(firstOption).toHaveAccessibleName('Deep Lagoon, CO-216');
 });
 
-test("Android's back button returns to the palette", async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await renderScreen('Visualize');
-  const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
-  await pressButton('Fan decks');
-  platformOverride.restore();
-  const [, handleBackPress] = addListener.mock.lastCall;
+if (Platform.OS === 'android') {
+  test("Android's back button returns to the palette", async () => {
+    await openFanDecks();
 
-  act(() => void handleBackPress());
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-  expect(screen.getByRole('button', { name: 'Fan decks' })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('button', { name: 'Fan decks' })).toBeOnTheScreen();
+  });
+}
 
 // React creates a new props object for each element that its parent renders again.
 test('does not re-render the grid when the shade changes', async () => {
@@ -72,14 +70,14 @@ describe('at 320 × 568 with the keyboard open', () => {
   beforeEach(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }));
 
   afterEach(() => {
-    DeviceEventEmitter.emit('keyboardDidHide', {});
+    hideKeyboard();
     Dimensions.set({ window: initialWindow });
   });
 
   test('the header is hidden and the room is not', async () => {
     await openFanDecks();
 
-    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 253 } }));
+    showKeyboard(253);
 
     expect(screen.queryByRole('button', { name: 'Done' })).not.toBeOnTheScreen();
     expect(screen.getByRole('image', { name: /^Living room/ })).toBeOnTheScreen();

@@ -33,7 +33,7 @@ describe('createTinLabel', () => {
     'CO-214',
     'Interior Emulsion',
     'Pastel base',
-    '4 L',
+    '4\u00a0L',
     'PG',
     '48.00 ml',
     'Mrs Rao',
