@@ -129,6 +129,7 @@ describe('the confirmation', () => {
   test('is refused when the cost changes while it is open', async () => {
     await renderGiftDetail({ pointsCost: 200 });
     await pressButton('Redeem');
+    await screen.findByText('Redeem 200 points?');
     await waitUntilIdle();
     server.data.gifts[0].pointsCost = 450;
 

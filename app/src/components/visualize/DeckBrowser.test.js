@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { pressButton, renderScreen, waitUntilIdle } from '../../../test/appHarness';
 import { hideKeyboard, showKeyboard } from '../../../test/keyboardActions';
 import { findRoom, selectOption } from '../../../test/visualizeActions';
