@@ -27,7 +27,7 @@ export default function GiftDetailScreen({ navigation, route }) {
   function openDialog() {
     Keyboard.dismiss();
     setDialogQuantity(quantity);
-    // The server charges the current cost, so the dialog must show it.
+    // The server accepts only the current cost, so the dialog should show it.
     offerQuery.refetch();
   }
 
