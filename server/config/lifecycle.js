@@ -1,5 +1,6 @@
 const { once } = require('node:events');
 const http = require('node:http');
+const { createMessageClasses } = require('./message-classes');
 const { StartupError } = require('./startup');
 
 // Longer than a proxy's usual 60 seconds, so the proxy never reuses a connection that is closing.
@@ -21,7 +22,8 @@ async function listenOnPort(server, { port, listenAddress, variableName }) {
 }
 
 async function startHttpServer(app, { port, listenAddress }) {
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...createMessageClasses(app) };
+  const server = http.createServer(options, app);
   await listenOnPort(server, { port, listenAddress, variableName: 'PORT' });
   return server;
 }
