@@ -25,21 +25,28 @@ const FILTER_CONDITIONS = {
   )`,
 };
 
+// The page is one JSON value with formatted dates, which Node parses faster than rows with Dates.
 function buildListOrdersSql(filterNames) {
   const conditions = filterNames.map((name, index) => FILTER_CONDITIONS[name](`$${index + 5}`));
   return `
-    SELECT page.*, summary.*
+    SELECT coalesce(json_agg(
+      json_build_object(
+        'id', id, 'number', number, 'status', status, 'total', total::text,
+        'createdAt', to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'lineCount', line_count, 'shadeHexes', shade_hexes, 'cursor', cursor
+      )
+      ORDER BY created_at DESC, id DESC
+    ), '[]') AS summaries
     FROM (
-      SELECT id, number, status, total, created_at AS "createdAt", ${PAGE_SQL.cursor}
+      SELECT id, number, status, total, created_at, ${PAGE_SQL.cursor}
       FROM orders
       WHERE ${[PAGE_SQL.condition, 'account_id = $4', ...conditions].join(' AND ')}
       ${PAGE_SQL.orderAndLimit}
     ) page, LATERAL (
-      SELECT count(*)::integer AS "lineCount",
-        json_agg(shade_hex ORDER BY position) FILTER (WHERE shade_hex IS NOT NULL) AS "shadeHexes"
+      SELECT count(*) AS line_count,
+        json_agg(shade_hex ORDER BY position) FILTER (WHERE shade_hex IS NOT NULL) AS shade_hexes
       FROM order_lines WHERE order_id = page.id
-    ) summary
-    ORDER BY "createdAt" DESC, id DESC`;
+    ) lines`;
 }
 
 const GET_ORDER_SQL = `
@@ -74,7 +81,7 @@ async function listOrders(pool, accountId, query) {
     text: buildListOrdersSql(filterNames),
     values: [...getPageValues(query), accountId, ...filterNames.map((name) => query[name])],
   });
-  const summaries = rows.map((row) => ({
+  const summaries = rows[0].summaries.map((row) => ({
     ...row,
     shadeHexes: [...new Set(row.shadeHexes)].slice(0, PREVIEW_HEX_COUNT),
   }));

@@ -20,6 +20,7 @@ function buildFormula({ shadeId, productId, packSizeId }, { baseName, packSizes,
   if (!packSize || !lines) throw new ApiError('formula_not_available');
 
   const { volumeMl, basePrice, taxRate } = packSize;
+  const formulas = packSizes.map((pack) => priceFormula({ lines, ...pack }));
   return {
     shadeId,
     productId,
@@ -28,11 +29,11 @@ function buildFormula({ shadeId, productId, packSizeId }, { baseName, packSizes,
     volumeMl,
     basePrice,
     taxRate,
-    ...priceFormula({ volumeMl, basePrice, lines }),
-    packPrices: packSizes.map((pack) => ({
+    ...formulas[packSizes.indexOf(packSize)],
+    packPrices: packSizes.map((pack, index) => ({
       packSizeId: pack.id,
       volumeMl: pack.volumeMl,
-      unitPrice: priceFormula({ ...pack, lines }).unitPrice,
+      unitPrice: formulas[index].unitPrice,
     })),
   };
 }
