@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ROLE_LABELS } from '../constants/roles';
 import { colors, radii, spacing } from '../constants/theme';
 import { useAccount } from '../hooks/useAccount';
 import { useFormatters } from '../hooks/useFormatters';
 import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
-import { joinDetails } from '../utils/format';
+import AccountName from './AccountName';
 import AppText from './AppText';
 import CartButton from './CartButton';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import Skeleton from './Skeleton';
 import Touchable from './Touchable';
 
 /** The account's name, points, unread updates and cart. */
@@ -25,23 +23,7 @@ export default function AccountBar() {
   return (
     <View style={styles.bar}>
       <View style={styles.name}>
-        {account ? (
-          <>
-            <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.25}>
-              {account.firmName}
-            </AppText>
-            <AppText
-              variant="caption"
-              color="textMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.25}
-            >
-              {joinDetails(ROLE_LABELS[account.role], account.customerCode)}
-            </AppText>
-          </>
-        ) : (
-          <Skeleton width={120} />
-        )}
+        <AccountName account={account} isLoading={accountQuery.isLoading} />
       </View>
       {account && (
         <Touchable
