@@ -45,9 +45,13 @@ export function createSession(dependencies) {
   }
 
   async function signIn(credentials) {
-    const tokens = await requestTokens(httpClient, credentials);
     // Callbacks of the previous session's aborted requests can write after its sign-out.
     await clearAccountData();
+    // The next start would load any remaining entry into this account's session.
+    if ((await deviceStorage.entries()).length > 0) {
+      throw new Error("Device storage still holds the previous account's entries after clear()");
+    }
+    const tokens = await requestTokens(httpClient, credentials);
     await tokenStorage.writeTokens(tokens);
     apiClient.openSession(tokens);
     store.dispatch(startSession());

@@ -13,6 +13,7 @@ import {
   server,
   setOffline,
   signIn,
+  submitSignIn,
   waitUntilIdle,
   waitUntilStored,
 } from '../../test/appHarness';
@@ -96,6 +97,14 @@ describe('signing out', () => {
     await waitFor(() => expect(server.data.sessions).toEqual([]));
   });
 
+  test("empties the phone's storage", async () => {
+    await waitUntilStored('Lakeview Paints');
+
+    await signOut();
+
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  });
+
   test('unregisters the phone from pushes', async () => {
     await waitFor(() => expect(phone.pushService.isRegistered).toBe(true));
 
@@ -120,6 +129,16 @@ describe('signing out', () => {
     await setOffline(false);
 
     await waitFor(() => expect(server.data.sessions).toEqual([]));
+  });
+
+  test("refuses the next sign-in while the previous account's data cannot be removed", async () => {
+    const storageError = new Error('disk I/O error');
+    AsyncStorage.clear.mockRejectedValueOnce(storageError).mockRejectedValueOnce(storageError);
+    await signOut();
+
+    await submitSignIn(server.data.accounts[1]);
+
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
   });
 
   test('leaves the next account nothing of the previous one in memory or storage', async () => {

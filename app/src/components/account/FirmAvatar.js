@@ -4,8 +4,8 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 
 function getInitials(firmName) {
-  const words = firmName.match(/[\p{L}\p{N}]\S*/gu) ?? [];
-  return words
+  const nameTokens = firmName.match(/[\p{L}\p{N}]\S*/gu) ?? [];
+  return nameTokens
     .slice(0, 2)
     .map(([firstCharacter]) => firstCharacter.toUpperCase())
     .join('');
