@@ -27,4 +27,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60000,
+  // A worker's heap grows by about 20 MB with each test file that loads the app.
+  workerIdleMemoryLimit: '512MB',
+};
